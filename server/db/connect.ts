@@ -1,0 +1,37 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { SECOND } from '../../contract/time';
+
+/** The pool or a transaction: services work the same on both. */
+export type Db = PgDatabase<NodePgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  pool: pg.Pool;
+}
+
+export async function openDatabase(url: string, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5 * SECOND });
+  // Without listeners, a cut connection would end the process, whether idle or in use.
+  pool.on('error', () => log.warn('An idle database connection was dropped'));
+  pool.on('connect', client => client.on('error', error => log.warn(error.message)));
+  await migrateOnce(pool);
+  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+}
+
+/** Processes that start together take turns, and the later one finds nothing left to do. */
+async function migrateOnce(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    // Closing the connection frees the lock.
+    client.release(true);
+  }
+}
