@@ -261,9 +261,9 @@ questions:
     lesson: sciences-cep/plantes
     prompt: Comment les abeilles aident-elles un arbre à donner des fruits ?
     options:
-      - wrong: Elles transportent les graines.
+      - wrong: Elles apportent les graines.
       - wrong: Elles font monter la sève.
-      - right: Elles transportent le pollen.
+      - right: Elles portent le pollen au pistil.
       - wrong: Elles nourrissent les fleurs.
     explanation: >-
       En butinant, elles déposent du pollen sur le pistil. Les graines ne se forment qu'après cette pollinisation.
@@ -272,7 +272,7 @@ questions:
     lesson: sciences-cep/circuit-electrique
     prompt: Pourquoi les fils électriques sont-ils entourés de plastique ?
     options:
-      - wrong: Le plastique produit du courant.
+      - wrong: Le plastique produit le courant.
       - right: Le plastique est isolant.
       - wrong: Le plastique est conducteur.
     explanation: >-
@@ -284,7 +284,7 @@ questions:
     options:
       - wrong: À éviter toutes les maladies
       - wrong: À guérir une rougeole déclarée
-      - right: À éviter d'avoir la rougeole
+      - right: À éviter d'attraper la rougeole
     explanation: >-
       Un vaccin prépare le corps à se défendre contre une maladie précise. Il protège, mais ne soigne pas une personne
       déjà malade.
@@ -351,5 +351,5 @@ questions:
       - wrong: Une émigration
       - right: Une exportation
       - wrong: Une importation
-      - wrong: Une transformation
+      - wrong: Une production
     explanation: Vendre à l'étranger, c'est exporter. Ce sont les pays acheteurs qui importent le cacao.

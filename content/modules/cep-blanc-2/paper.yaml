@@ -114,7 +114,7 @@ questions:
       Le pronom « il » et le nom « le fauve » désignent le même animal. « La lionne » en ferait entrer un autre dans
       l'histoire.
 
-  - id: prix-viande
+  - id: prix-poisson
     lesson: maths-cm2/decimaux
     prompt: Un kilogramme de poisson coûte 1 800 F. Combien coûtent 2,5 kg ?
     options:
@@ -252,7 +252,7 @@ questions:
       - right: Le plasmodium
       - wrong: L'amibe
       - wrong: L'anophèle
-      - wrong: Le ver solitaire
+      - wrong: Le ténia
     explanation: >-
       Le plasmodium cause la maladie. L'anophèle est le moustique qui le transporte d'une personne à l'autre.
 
@@ -302,7 +302,7 @@ questions:
       - wrong: Un bijou en or
       - wrong: Les ruines d'un palais
       - wrong: Un manuscrit ancien
-      - right: Le récit d'un griot
+      - right: Le récit d'un vieux griot
     explanation: >-
       Une source orale se transmet par la parole. Le manuscrit est une source écrite ; le bijou et les ruines sont des
       sources matérielles.
@@ -323,8 +323,8 @@ questions:
     lesson: histoire-geo-cep/traite-colonisation
     prompt: Lequel de ces événements est le plus ancien ?
     options:
-      - wrong: La création de l'Union africaine
-      - wrong: L'ouverture de la conférence de Berlin
+      - wrong: La suppression du travail forcé
+      - wrong: La conférence de Berlin
       - wrong: L'indépendance du Ghana
       - right: Le début de la traite atlantique
     explanation: >-

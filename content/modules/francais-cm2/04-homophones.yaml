@@ -1,4 +1,4 @@
-- id: kadi-dents
+- id: kadi-tete
   prompt: >-
     Complète dans l'ordre : « Kadi ___ mal ___ la tête. »
   options:

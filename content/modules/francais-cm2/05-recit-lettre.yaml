@@ -3,7 +3,7 @@
   options:
     - wrong: Ensuite, il traversa la rivière.
     - wrong: Depuis ce jour, il ferme bien l'enclos.
-    - right: Un matin, Sékou partit pour Kankan.
+    - right: Un matin de mars, Sékou partit pour Kankan.
     - wrong: Enfin, il retrouva sa chèvre perdue.
   explanation: >-
     L'introduction présente le moment, le personnage et le lieu. « Ensuite », « enfin » et « depuis ce jour »

@@ -12,7 +12,7 @@
 - id: role-coeur
   prompt: Quel est le rôle du cœur ?
   options:
-    - right: Pousser le sang
+    - right: Faire circuler le sang
     - wrong: Nettoyer le sang
     - wrong: Aspirer l'air
     - wrong: Fabriquer le sang

@@ -12,7 +12,7 @@
   options:
     - wrong: De la paroi qui fond
     - wrong: De l'eau qui traverse la paroi
-    - right: De la vapeur d'eau de l'air
+    - right: De la vapeur contenue dans l'air
   explanation: >-
     Au contact de la bouteille froide, la vapeur de l'air se condense. L'eau de l'intérieur ne traverse pas la paroi.
 

@@ -18,8 +18,8 @@
 - id: branchement-lampe
   prompt: À quoi faut-il relier une petite lampe pour qu'elle brille ?
   options:
-    - wrong: À la borne moins seulement
-    - wrong: À la borne plus seulement
+    - wrong: À la seule borne moins
+    - wrong: À la seule borne plus
     - right: Aux deux bornes de la pile
   explanation: >-
     Le courant sort par une borne, traverse la lampe et revient par l'autre. Avec une seule borne, il n'y a pas de
