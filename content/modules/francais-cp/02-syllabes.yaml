@@ -7,7 +7,7 @@
   explanation: >-
     Tu lis de gauche à droite : r, puis a. Cela fait « ra ». Dans « ar », le a est en premier.
 
-- id: frapper-lavabo
+- id: frapper-domino
   prompt: Combien de syllabes y a-t-il dans « domino » ?
   options:
     - wrong: 2

@@ -1,4 +1,4 @@
-- id: classe-filles
+- id: classe-a-pied
   prompt: Une classe compte 48 élèves. Les $\frac{3}{4}$ viennent à pied. Combien d'élèves viennent à pied ?
   options:
     - wrong: 16
