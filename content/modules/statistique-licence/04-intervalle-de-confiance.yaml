@@ -39,6 +39,6 @@
   options:
     - wrong: L'intervalle contient 95 % des individus de la population
     - right: La méthode encadre la vraie moyenne dans 95 % des tirages
-    - wrong: La moyenne observée est la vraie moyenne dans 95 % des tirages
+    - wrong: La moyenne observée est exacte dans 95 % des tirages
   explanation: >-
     Le niveau de confiance est le taux de réussite de la méthode sur des tirages répétés. Il ne décrit pas la répartition des individus, beaucoup plus étalée.
