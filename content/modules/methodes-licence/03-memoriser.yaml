@@ -19,7 +19,7 @@
   prompt: Dans le système de Leitner, vous échouez sur une carte revue chaque semaine. Qu'en faites-vous ?
   options:
     - wrong: Vous la sortez du jeu de cartes
-    - right: Vous la revoyez plus souvent
+    - right: Vous la revoyez désormais plus souvent
     - wrong: Vous la gardez au même rythme
     - wrong: Vous la revoyez dans un mois
   explanation: >-
