@@ -28,7 +28,7 @@
 - id: racines-arbre
   prompt: Le problème central d'une laiterie est « le lait tourne avant la vente ». Quel élément se place dans les racines de l'arbre à problèmes ?
   options:
-    - right: Les bidons voyagent des heures au soleil
+    - right: Les bidons voyagent des heures en plein soleil
     - wrong: Les éleveurs perdent une part de leur revenu
     - wrong: Les clients déçus passent au lait en poudre
   explanation: >-
@@ -39,6 +39,6 @@
     - wrong: Un indicateur de résultat
     - wrong: Une hypothèse extérieure
     - right: Une source de vérification
-    - wrong: Un produit attendu du projet
+    - wrong: Un produit du projet
   explanation: >-
     Le registre est l'endroit où l'on trouve la donnée. L'indicateur est la grandeur mesurée, ici le taux de vaccination.

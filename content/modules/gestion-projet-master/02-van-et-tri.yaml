@@ -38,7 +38,7 @@
   prompt: Deux projets exclusifs ont même durée et même risque. Le moulin a une VAN de 2 millions et un TRI de 30 % ; l'huilerie, 9 millions et 18 %. Le financement est disponible. Lequel crée le plus de valeur ?
   options:
     - wrong: Le moulin, car son TRI est le plus élevé
-    - wrong: Aucun, car les deux critères se contredisent
+    - wrong: Aucun, car les critères s'opposent
     - right: L'huilerie, car sa VAN est la plus élevée
   explanation: >-
     La VAN mesure la valeur créée en francs. Un taux élevé appliqué à une petite mise peut enrichir moins qu'un taux plus faible sur un grand projet.
