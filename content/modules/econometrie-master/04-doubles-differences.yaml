@@ -36,7 +36,7 @@
 - id: placebo-significatif
   prompt: Une double différence calculée sur deux années antérieures au programme donne un « effet » important et significatif. Qu'en déduisez-vous ?
   options:
-    - right: Les tendances parallèles sont douteuses
+    - right: L'hypothèse des tendances parallèles est douteuse
     - wrong: L'efficacité du programme est confirmée
     - wrong: Le groupe témoin a été très bien choisi
     - wrong: L'effet du programme se maintient longtemps
