@@ -2,7 +2,7 @@
   prompt: Vous voulez comprendre le sens que des éleveurs donnent à leur sédentarisation. Quel dispositif convient le mieux ?
   options:
     - wrong: Un recensement des troupeaux
-    - right: Des entretiens approfondis
+    - right: Une série d'entretiens approfondis
     - wrong: Une expérience randomisée
     - wrong: Un questionnaire fermé
   explanation: >-

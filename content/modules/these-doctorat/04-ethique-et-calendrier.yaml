@@ -28,7 +28,7 @@
 - id: moment-comite
   prompt: Votre enquête auprès de patients exige l'avis d'un comité d'éthique. Quand devez-vous l'avoir obtenu, au plus tard ?
   options:
-    - right: Avant de recruter les participants
+    - right: Avant de recruter les premiers participants
     - wrong: Avant d'analyser les données réunies
     - wrong: Avant de soumettre le premier article
     - wrong: Avant de déposer le manuscrit final
