@@ -20,7 +20,7 @@
   prompt: Toutes ces personnes approuvent le manuscrit et acceptent d'en répondre. Laquelle remplit les critères pour le signer ?
   options:
     - wrong: Le doyen qui a autorisé et financé la mission
-    - right: La collègue qui a mené et rédigé l'analyse
+    - right: La collègue qui a conçu, mené et rédigé l'analyse
     - wrong: Le professeur dont le nom rassurera la revue
     - wrong: L'ami qui a corrigé les fautes de frappe
   explanation: >-
@@ -30,7 +30,7 @@
   options:
     - wrong: Le soumettre aussi à l'autre, sous un nouveau titre
     - wrong: Le soumettre à l'autre, puis garder la plus rapide
-    - right: Faire confirmer son retrait, puis le soumettre
+    - right: Faire confirmer son retrait, puis le soumettre à l'autre
   explanation: >-
     Un manuscrit ne doit être examiné que par une revue à la fois. Vous pouvez relancer la rédaction ou le retirer ; changer le titre ne change rien à la règle.
 - id: modele-diamant

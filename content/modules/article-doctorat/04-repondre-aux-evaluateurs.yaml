@@ -22,7 +22,7 @@
     - wrong: Ignorer la remarque, puisqu'elle est fausse
     - wrong: Décrire la méthode qu'il croit avoir lue
     - wrong: Demander à la revue un autre évaluateur
-    - right: Clarifier le passage et le lui signaler
+    - right: Clarifier le passage concerné et le lui signaler
   explanation: >-
     Le malentendu révèle un passage ambigu. On le réécrit sans altérer ce qui a réellement été fait ; le silence laisserait l'objection entière.
 - id: erreur-apres-parution
