@@ -20,7 +20,7 @@
   prompt: Quelle problématique convient au sujet « Le théâtre n'est fait que pour faire rire » ?
   options:
     - wrong: Quand le théâtre est-il apparu ?
-    - wrong: Pourquoi aimons-nous tant rire ?
+    - wrong: Pourquoi les hommes aiment-ils tant rire ?
     - wrong: Le théâtre vaut-il le roman ?
     - right: Amuser est-il le seul but du théâtre ?
   explanation: >-
@@ -38,7 +38,7 @@
   prompt: À quoi sert une transition dans une dissertation ?
   options:
     - wrong: À placer un exemple oublié
-    - wrong: À répéter le sujet mot pour mot
+    - wrong: À répéter la citation du sujet mot pour mot
     - right: À relier une partie à la suivante
     - wrong: À donner la réponse finale
   explanation: >-

@@ -11,7 +11,7 @@
   prompt: Quelle phrase interprète un procédé du vers « Le vieux baobab pleure ses enfants partis » ?
   options:
     - right: L'arbre personnifié fait sentir la douleur de l'exil.
-    - wrong: Le poète dit que le baobab pleure ses enfants.
+    - wrong: Le poète dit que le vieux baobab pleure ses enfants absents.
     - wrong: On relève une personnification dans ce vers.
     - wrong: Le baobab est un grand arbre des savanes.
   explanation: >-
