@@ -1,7 +1,7 @@
 - id: presuppose-art
   prompt: Que présuppose le sujet « Pourquoi avons-nous besoin de l'art ? » ?
   options:
-    - wrong: Que l'art imite la nature
+    - wrong: Que l'art doit imiter la nature
     - wrong: Que chacun est artiste
     - right: Que l'art nous est nécessaire
     - wrong: Que l'art est un luxe

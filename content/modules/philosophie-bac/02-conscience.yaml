@@ -3,7 +3,7 @@
   options:
     - wrong: Mes sens sont fiables
     - right: J'existe comme être pensant
-    - wrong: Le monde extérieur existe
+    - wrong: Le monde extérieur existe bien
     - wrong: Je possède un corps
   explanation: >-
     Même si je me trompe, je pense, donc j'existe. Mon corps et le monde pourraient encore, à ce stade, n'être qu'un rêve.

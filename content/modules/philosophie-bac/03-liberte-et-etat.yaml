@@ -11,7 +11,7 @@
   prompt: Qu'est-ce que l'autonomie pour Kant ?
   options:
     - wrong: Satisfaire tous ses désirs
-    - wrong: Vivre sans l'aide de personne
+    - wrong: Vivre sans demander l'aide de personne
     - wrong: Refuser toute espèce de règle
     - right: Suivre la loi de sa propre raison
   explanation: >-
