@@ -35,7 +35,7 @@
   explanation: >-
     Quand le corps jaune régresse, progestérone et œstrogènes chutent, et la couche superficielle de l'endomètre se détache. Un taux élevé de progestérone la maintient.
 - id: ablation-ovaires
-  prompt: On retire les ovaires d'une rate adulte. Comment évolue son taux de LH ?
+  prompt: On retire les ovaires d'une souris adulte. Comment évolue son taux de LH ?
   options:
     - wrong: Il s'annule, faute de follicules
     - wrong: Il reste cyclique, comme avant
