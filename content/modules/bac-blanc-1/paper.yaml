@@ -219,11 +219,11 @@ questions:
     prompt: Lequel de ces énoncés est réfutable, au sens de Popper ?
     options:
       - wrong: Demain, il pleuvra ou il ne pleuvra pas
-      - right: Tout métal se dilate à la chaleur
+      - right: Le cuivre se dilate toujours quand on le chauffe
       - wrong: Tout ce qui arrive devait arriver
       - wrong: Une force indétectable nous guide
     explanation: >-
-      Un seul métal qui ne se dilaterait pas contredirait l'énoncé. Les trois autres s'accordent avec n'importe quelle observation.
+      Un seul morceau de cuivre qui ne se dilaterait pas contredirait l'énoncé. Les trois autres s'accordent avec n'importe quelle observation.
   - id: vote-conseil
     lesson: histoire-geo-bac/onu
     prompt: Au Conseil de sécurité, un projet de sanctions reçoit quatorze voix pour et une voix contre, celle de la France. Que devient-il ?
