@@ -34,7 +34,7 @@
     - right: Elles sont parallèles, car 2 ÷ 8 = 3 ÷ 12.
   explanation: >-
     Les deux quotients valent 0,25 et les points sont dans le même ordre : la réciproque de Thalès s'applique. Ce sont les quotients qui doivent être égaux, pas les longueurs.
-- id: ombre-du-manguier
+- id: ombre-du-poteau
   prompt: Sur un sol plat, un bâton vertical de 1,5 m a une ombre de 2 m. Au même moment, l'ombre d'un poteau vertical mesure 12 m. Quelle est la hauteur du poteau ?
   options:
     - right: 9 m
