@@ -11,7 +11,7 @@
 - id: consigne-refuter
   prompt: Un sujet te demande de « réfuter » une opinion. Que dois-tu faire ?
   options:
-    - right: Montrer qu'elle est fausse
+    - right: Montrer pourquoi elle est fausse
     - wrong: Prouver qu'elle est juste
     - wrong: La redire en moins de mots
     - wrong: Raconter comment elle est née

@@ -29,7 +29,7 @@
   prompt: >-
     Quel résumé est fidèle à cette phrase ? « Comme il n'a presque pas plu, le mil, le sorgho et le maïs ont très peu donné. »
   options:
-    - right: La sécheresse a réduit les récoltes.
+    - right: La sécheresse a fait chuter les récoltes.
     - wrong: Les pluies ont abîmé les céréales.
     - wrong: Les paysans auraient dû irriguer.
     - wrong: Le mil a bien résisté à la sécheresse.
