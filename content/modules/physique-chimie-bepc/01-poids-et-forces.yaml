@@ -12,10 +12,10 @@
   options:
     - right: Le dynamomètre
     - wrong: Le baromètre
-    - wrong: La balance à plateaux
+    - wrong: La balance
     - wrong: L'éprouvette graduée
   explanation: >-
-    Le dynamomètre est gradué en newtons : son ressort s'allonge avec la force. La balance à plateaux compare des masses.
+    Le dynamomètre est gradué en newtons : son ressort s'allonge avec la force. La balance, elle, indique une masse.
 - id: caisse-sur-la-lune
   prompt: On transporte une caisse de la Terre à la Lune. Quelles affirmations sont vraies ?
   options:

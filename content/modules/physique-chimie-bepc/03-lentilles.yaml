@@ -21,8 +21,8 @@
   options:
     - wrong: Il est dévié vers le foyer.
     - wrong: Il revient vers la source.
-    - right: Il continue tout droit.
-    - wrong: Il est absorbé par le verre.
+    - right: Il continue sans être dévié.
+    - wrong: Il s'arrête dans le verre.
   explanation: >-
     Un rayon passant par le centre optique n'est pas dévié. Ce sont les rayons parallèles à l'axe qu'une lentille convergente dévie vers son foyer image.
 - id: ecran-de-oeil
