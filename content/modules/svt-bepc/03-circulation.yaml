@@ -22,7 +22,7 @@
     - wrong: À filtrer les déchets du sang
     - wrong: À enrichir le sang en dioxygène
     - wrong: À séparer cœur droit et cœur gauche
-    - right: À empêcher le reflux du sang
+    - right: À empêcher le sang de revenir en arrière
   explanation: >-
     Elles s'ouvrent dans un seul sens, comme des portes. C'est une cloison qui sépare les côtés droit et gauche.
 - id: calcul-du-pouls

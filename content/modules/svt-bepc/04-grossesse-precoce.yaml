@@ -39,7 +39,7 @@
   options:
     - wrong: La pilule quotidienne
     - wrong: L'implant hormonal
-    - right: Le préservatif
+    - right: Le préservatif masculin
     - wrong: Le calcul des jours
   explanation: >-
     Le préservatif fait barrière aux spermatozoïdes et à de nombreux microbes. Les hormones de la pilule ou de l'implant n'agissent pas sur les infections.

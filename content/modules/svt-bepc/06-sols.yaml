@@ -4,7 +4,7 @@
     - wrong: De l'altération de la roche mère
     - wrong: Des engrais chimiques dissous
     - wrong: Du sable déposé par le vent
-    - right: Des restes d'êtres vivants
+    - right: Des restes décomposés d'êtres vivants
   explanation: >-
     Les décomposeurs transforment feuilles mortes et restes animaux en humus. La roche mère fournit la partie minérale du sol.
 - id: eau-retenue
