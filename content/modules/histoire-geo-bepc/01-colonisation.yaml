@@ -40,6 +40,6 @@
     - wrong: D'élire les gouverneurs des colonies
     - wrong: De rendre les terres aux paysans
     - wrong: De faire des colonisés des citoyens
-    - right: De punir les colonisés sans procès
+    - right: De sanctionner les colonisés sans procès
   explanation: >-
     Un administrateur pouvait infliger une amende ou la prison sans passer par un juge. La plupart des colonisés étaient des sujets, privés des droits du citoyen.

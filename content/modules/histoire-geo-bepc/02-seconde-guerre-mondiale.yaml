@@ -1,7 +1,7 @@
 - id: debut-du-conflit
   prompt: Quel événement déclenche la Seconde Guerre mondiale en Europe ?
   options:
-    - right: L'invasion de la Pologne
+    - right: L'invasion allemande de la Pologne
     - wrong: L'attentat de Sarajevo
     - wrong: L'attaque de Pearl Harbor
     - wrong: La bataille de Stalingrad

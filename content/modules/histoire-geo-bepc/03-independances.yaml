@@ -28,7 +28,7 @@
 - id: cause-interne
   prompt: Laquelle de ces causes de la décolonisation est interne à l'Afrique ?
   options:
-    - right: L'action du RDA
+    - right: L'action des militants du RDA
     - wrong: La conférence de Bandung
     - wrong: La pression de l'URSS
     - wrong: La Charte de l'ONU

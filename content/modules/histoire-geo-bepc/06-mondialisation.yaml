@@ -39,7 +39,7 @@
   options:
     - wrong: Une association de plusieurs États voisins
     - wrong: Une entreprise qui vend plusieurs produits
-    - right: Une entreprise installée dans divers pays
+    - right: Une entreprise implantée dans plusieurs pays
     - wrong: Une banque dirigée par les Nations unies
   explanation: >-
     Elle possède des filiales hors de son pays d'origine. Une association d'États voisins, comme la CEMAC, est une organisation régionale.
