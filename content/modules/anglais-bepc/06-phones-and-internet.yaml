@@ -41,7 +41,7 @@
   prompt: Quelle phrase a le même sens que *I won't call unless I have news* ?
   options:
     - wrong: I will call even without news.
-    - right: I will call only if I have news.
+    - right: I will call only if I have some news.
     - wrong: I won't call if I have any news.
     - wrong: I won't call because I have news.
   explanation: >-
