@@ -300,3 +300,14 @@ questions:
       - wrong: Tu n'as pas le temps de payer.
     explanation: >-
       *Don't have to* exprime l'absence d'obligation. Dans cette tournure, *have* ne signifie pas « posséder ».
+  - id: ecole-construite
+    lesson: anglais-bepc/work-and-fashion
+    prompt: >-
+      Complète : *Our school ___ in 1998.*
+    options:
+      - wrong: is built
+      - wrong: built
+      - right: was built
+      - wrong: builded
+    explanation: >-
+      L'école subit l'action, à une date passée : il faut le passif au prétérit, *was* suivi du participe passé. Sans *was*, c'est l'école qui construirait.
