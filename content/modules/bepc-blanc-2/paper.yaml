@@ -14,7 +14,7 @@ questions:
       - wrong: $45$
     explanation: >-
       Ce produit est de la forme $(a - b)(a + b)$ : il vaut $7 - 4 = 3$. On trouve 5 en oubliant d'élever 2 au carré.
-  - id: quotient-de-puissances
+  - id: produit-scientifique
     lesson: maths-3e/calcul-numerique
     prompt: Quelle est l'écriture scientifique du produit de $4 \times 10^{6}$ par $3 \times 10^{-2}$ ?
     options:
@@ -98,13 +98,13 @@ questions:
     lesson: francais-3e/argumenter
     prompt: Quel argument réfute la thèse « La télévision n'apprend rien aux jeunes » ?
     options:
-      - right: Les documentaires expliquent les sciences.
+      - right: Les documentaires font bien comprendre les sciences.
       - wrong: Les feuilletons font perdre beaucoup de temps.
       - wrong: Les téléviseurs coûtent de moins en moins cher.
       - wrong: Les émissions tardives gênent le sommeil.
     explanation: >-
       Pour réfuter cette thèse, il faut montrer que la télévision peut instruire. Le prix des téléviseurs ne dit rien de ce qu'on y apprend.
-  - id: malgre-la-pluie
+  - id: malgre-la-maladie
     lesson: francais-3e/circonstancielles
     prompt: Quelle subordonnée remplace correctement le début de « Malgré sa maladie, elle est venue » ?
     options:
@@ -190,7 +190,7 @@ questions:
     options:
       - wrong: Le virus ne circule dans le sang que la nuit.
       - wrong: Un test ne devient positif qu'au stade sida.
-      - right: Les anticorps tardent à apparaître.
+      - right: Les anticorps mettent des semaines à apparaître.
       - wrong: Le premier test agit comme un vaccin.
     explanation: >-
       Le corps met quelques semaines à produire des anticorps détectables. Le test peut ensuite révéler l'infection, bien avant le stade sida.
@@ -254,7 +254,7 @@ questions:
       - right: L'administration indirecte
     explanation: >-
       Les chefs locaux restaient en place, sous le contrôle du colonisateur. Dans l'administration directe, les fonctionnaires de la métropole commandaient eux-mêmes.
-  - id: pont-au-passif
+  - id: chaussures-volees
     lesson: anglais-bepc/work-and-fashion
     prompt: Quel est le passif de *Someone has stolen my shoes* ?
     options:
@@ -297,3 +297,14 @@ questions:
       - wrong: Bus station, market, school
     explanation: >-
       *Noisier than* place le marché au-dessus de l'école. *Not as noisy as* signifie « moins bruyant que » : la gare routière vient donc en dernier.
+  - id: trop-faible
+    lesson: anglais-bepc/health-and-rights
+    prompt: >-
+      Complète : *Yesterday, Binta was so weak that she ___ get up.*
+    options:
+      - wrong: can't
+      - wrong: mustn't
+      - wrong: won't
+      - right: couldn't
+    explanation: >-
+      Binta n'était pas capable de se lever. Le récit est au passé, donc *can't* devient *couldn't*.
