@@ -9,12 +9,13 @@ const SMALLEST_DISPLAY_SCALE = 0.75;
 
 async function faultOf(formula: string): Promise<string | undefined> {
   if (/^\$\s|\s\$$/.test(formula)) return 'Stray "$", or a space just inside the dollar signs';
+  if (/(?<!\\)%/.test(formula)) return 'Bad TeX ("%" hides the rest of the line: write \\%)';
   const displayed = formula.startsWith('$$');
   try {
     const [width] = (await drawFormula(formula)).size;
     const excess = (width * (displayed ? SMALLEST_DISPLAY_SCALE : 1)) / LINE_WIDTH - 1;
     const advice = displayed ? 'break it with "aligned"' : 'split it or display it';
-    if (excess > 0) return `${Math.ceil(excess * 100)}% too wide for a phone, so ${advice}`;
+    if (excess > 0) return `Too wide for a phone by ${Math.ceil(excess * 100)}%, so ${advice}`;
   } catch (error) {
     if (!(error instanceof FormulaError)) throw error;
     return `Bad TeX (${error.message})`;

@@ -41,7 +41,7 @@ function lift({ text, role }: MarkdownPassage): string {
   ).replace(/_{3,}/g, BLANK);
 }
 
-function faultOf(token: Token): string | undefined {
+function faultOf(token: Token, markdown: string): string | undefined {
   const { type, tag, content } = token;
   if (type === 'text') return leftovers.find(([pattern]) => pattern.test(content))?.[1];
   if (type === 'heading_open' && tag === 'h1') return 'Only the title uses "#": sections use "##"';
@@ -49,8 +49,9 @@ function faultOf(token: Token): string | undefined {
     return 'A "$$" formula stands alone in its paragraph, between blank lines';
   }
   if (type === 'image') {
-    if (!/^(\.\/)?figures\//.test(token.attrGet('src') ?? '')) {
-      return 'An image is a file in the figures/ folder of its module';
+    const path = parser.normalizeLinkText(token.attrGet('src') ?? '');
+    if (!/^(\.\/)?figures\//.test(path) || !markdown.includes(`](${path}`)) {
+      return 'An image is a file in its module, written ![description](figures/name.svg)';
     }
     if (!content.trim()) return 'The figure needs a description between its square brackets';
     if (formulaMark.test(content)) return 'A description is in words, with no formula';
@@ -81,7 +82,7 @@ export function checkMarkdown(passage: MarkdownPassage): Problem[] {
     blockRow = token.map?.[0] ?? blockRow;
     let row = blockRow;
     for (const part of [token, ...(token.children ?? [])]) {
-      report(row, faultOf(part));
+      report(row, faultOf(part, markdown));
       if (part.type.endsWith('break')) row++;
     }
     if (token.type === 'table_open') {

@@ -63,11 +63,14 @@ async function readBitmap(
   problems: Problem[],
 ): Promise<Picture | undefined> {
   const { default: sharp } = await import('sharp');
-  const found = await sharp(file)
-    .metadata()
-    .catch(() => undefined);
+  const bytes = readFileSync(file);
+  const found =
+    bytes.length &&
+    (await sharp(bytes)
+      .metadata()
+      .catch(() => undefined));
   if (found && `image/${found.format}` === mime) {
-    return { ...found.autoOrient, bytes: readFileSync(file) };
+    return { ...found.autoOrient, bytes };
   }
   problems.push({ file, line: 1, message: `The file is not the ${mime} that its name says` });
 }

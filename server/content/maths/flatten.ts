@@ -90,8 +90,8 @@ function collect(element: LiteElement, outer: Frame, drawing: Drawing): void {
   if (kind === 'path' && attributes.d) {
     drawing.marks.push({ path: attributes.d, placement: placementOf(attributes.d, frame) });
   } else if (kind === 'rect' && right > left && top > bottom) {
-    const lengths = [left, bottom, right - left].map(length => hundredths(length));
-    drawing.bars.push([...lengths, hundredths(top - bottom, 1)]);
+    const [from, to] = [hundredths(left), hundredths(right)];
+    drawing.bars.push([from, hundredths(bottom), to - from, hundredths(top - bottom, 1)]);
   } else if (kind === 'svg') {
     const [viewX = 0, viewY = 0] = numbersIn(attributes.viewBox);
     frame = [
