@@ -46,7 +46,8 @@ export const phoneTime = z.int().min(0).max(1e14);
 
 export const byUuid = z.object({ id: uuid });
 export const byContentId = z.object({ id: contentId });
-export const nothing = z.object({});
+/** The reply of a route that has nothing to say: `{}`. */
+export const nothing = z.object({}).default({}) as z.ZodType<object, object | void>;
 export const bytes = z.string().meta({ format: 'binary' });
 
 export function page<Item extends z.ZodType>(

@@ -14,6 +14,10 @@ export function outlineOf({ lessons, quizzes }: Pack): Outline {
   };
 }
 
+export function quizIdOf(lessonId: string): string {
+  return `${lessonId}.quiz`;
+}
+
 /** The id of a lesson, quiz or question starts with its module's. */
 export function moduleIdOf(partId: string): string {
   return partId.replace(/\..*/, '');

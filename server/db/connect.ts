@@ -25,7 +25,11 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
 
 /** Processes that start together take turns, and the later one finds nothing left to do. */
 async function migrateOnce(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `The database at DATABASE_URL can't be reached: ${cause.message || cause.code}`,
+    );
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));

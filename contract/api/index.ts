@@ -1,0 +1,17 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { moduleRoutes } from './modules';
+import type { Sent } from './route';
+import { serviceRoutes } from './service';
+import { syncRoutes } from './sync';
+
+export const routes = {
+  ...serviceRoutes,
+  ...accountRoutes,
+  ...moduleRoutes,
+  ...syncRoutes,
+};
+
+export type RouteName = keyof typeof routes;
+export type Input<Name extends RouteName> = Sent<(typeof routes)[Name]>;
+export type Reply<Name extends RouteName> = z.output<(typeof routes)[Name]['reply']>;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { ErrorCode } from '../errors';
+import { limits } from '../limits';
+import { profileEdit, user } from './accounts';
+import { phoneTime, uuid } from './fields';
+import { attempt, attemptWork, completion, completionWork } from './learning';
+import type { Routes } from './route';
+
+/** All that a phone can do without a connection. */
+const work = z.discriminatedUnion('kind', [
+  attemptWork,
+  completionWork,
+  z.object({ kind: z.literal('profile'), fields: profileEdit }),
+]);
+
+/** All that a phone keeps a copy of. */
+const changes = z
+  .object({
+    users: z.array(user),
+    attempts: z.array(attempt),
+    completions: z.array(completion),
+  })
+  .partial();
+
+const request = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,9}\.[\w-]+$/)
+    .optional(),
+  sentAt: phoneTime,
+  // Malformed work becomes null, to be refused alone without blocking the rest.
+  items: z
+    .array(z.object({ id: uuid, at: phoneTime, work: work.nullable().catch(null) }))
+    .max(limits.syncBatch, 'batch_too_large'),
+});
+
+const reply = z.object({
+  results: z.array(
+    z.object({
+      id: z.string(),
+      refusal: z
+        .string()
+        .transform(code => code as ErrorCode)
+        .optional(),
+    }),
+  ),
+  changes,
+  cursor: z.string(),
+  more: z.boolean(),
+});
+
+export type Work = z.output<typeof work>;
+export type WorkOf<Kind extends Work['kind']> = Extract<Work, { kind: Kind }>;
+export type Changes = z.output<typeof changes>;
+export type Collection = keyof Changes;
+export type RecordOf<C extends Collection> = Required<Changes>[C][number];
+export type SyncRequest = z.output<typeof request>;
+export type SyncOutcome = z.input<typeof reply>;
+
+export const syncRoutes = {
+  'POST /sync': { summary: 'Send queued work and get what changed', body: request, reply },
+} satisfies Routes;

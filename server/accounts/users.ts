@@ -1,0 +1,51 @@
+import { eq } from 'drizzle-orm';
+import type { ProfileEdit } from '../../contract/api/accounts';
+import { Failure } from '../../contract/errors';
+import { laterFields } from '../../contract/rules/merging';
+import type { Context } from '../context';
+import { one } from '../db/rows';
+import { users, type UserRow } from '../db/schema/accounts';
+import { randomCode } from '../secrets';
+import type { Contact } from './contact';
+
+type NewUser = Omit<typeof users.$inferInsert, 'referralCode' | 'createdAt' | 'activeAt'>;
+
+export async function findByContact(ctx: Context, contact: Contact): Promise<UserRow | undefined> {
+  const [user] = await ctx.db.select().from(users).where(eq(users[contact.kind], contact.address));
+  return user;
+}
+
+export function createUser(ctx: Context, fields: NewUser): Promise<UserRow> {
+  return ctx.db
+    .insert(users)
+    .values({ ...fields, referralCode: randomCode(8), createdAt: ctx.now(), activeAt: ctx.now() })
+    .returning()
+    .then(one);
+}
+
+export function updateUser(
+  ctx: Context,
+  userId: string,
+  fields: Partial<UserRow>,
+): Promise<UserRow> {
+  return ctx.db.update(users).set(fields).where(eq(users.id, userId)).returning().then(one);
+}
+
+/** Reads a user afresh, and makes their other transactions wait for this one. */
+export async function lockUser(tx: Context, userId: string): Promise<UserRow> {
+  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user || user.deletionRequestedAt) throw new Failure('not_found');
+  return user;
+}
+
+export async function editProfile(
+  tx: Context,
+  userId: string,
+  edit: ProfileEdit,
+  at: Date,
+): Promise<UserRow> {
+  const user = await lockUser(tx, userId);
+  const fields = laterFields(edit, at.getTime(), user.editTimes);
+  const { role, country, homeCountry } = { ...user, ...fields };
+  return updateUser(tx, userId, { ...fields, homeCountry: homeCountry ?? (role && country) });
+}

@@ -1,0 +1,37 @@
+import type { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
+import type { Db } from './db/connect';
+import type { Gateways } from './gateways';
+import type { Settings } from './settings';
+
+/** What every service is given. */
+export interface Context {
+  db: Db;
+  now(): Date;
+  settings: Settings;
+  gateways: Gateways;
+  log: Logger;
+  /** Holds only what can never change, so processes can't disagree. */
+  unchanging: LRUCache<string, object>;
+}
+
+/** Services called with the inner context commit or fail together. */
+export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  return ctx.db.transaction(db => work({ ...ctx, db }));
+}
+
+export function fromNow(ctx: Context, milliseconds: number): Date {
+  return new Date(ctx.now().getTime() + milliseconds);
+}
+
+export async function remember<T extends object>(
+  ctx: Context,
+  key: string,
+  load: () => Promise<T>,
+): Promise<T> {
+  const known = ctx.unchanging.get(key) as T | undefined;
+  if (known) return known;
+  const loaded = await load();
+  ctx.unchanging.set(key, loaded);
+  return loaded;
+}

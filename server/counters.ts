@@ -1,0 +1,33 @@
+import { eq, lt, sql } from 'drizzle-orm';
+import { fromNow, type Context } from './context';
+import { one } from './db/rows';
+import { counters } from './db/schema/service';
+
+/** Counts one use, across all server processes, and gives the total in the current window. */
+export async function countUse(ctx: Context, key: string, windowMs: number): Promise<number> {
+  const expired = sql`${counters.resetsAt} <= ${ctx.now()}`;
+  const counter = await ctx.db
+    .insert(counters)
+    .values({ key, uses: 1, resetsAt: fromNow(ctx, windowMs) })
+    .onConflictDoUpdate({
+      target: counters.key,
+      set: {
+        uses: sql`case when ${expired} then 1 else ${counters.uses} + 1 end`,
+        resetsAt: sql`case when ${expired} then excluded.resets_at else ${counters.resetsAt} end`,
+      },
+    })
+    .returning()
+    .then(one);
+  return counter.uses;
+}
+
+export async function uncountUse(ctx: Context, key: string): Promise<void> {
+  await ctx.db
+    .update(counters)
+    .set({ uses: sql`greatest(${counters.uses} - 1, 0)` })
+    .where(eq(counters.key, key));
+}
+
+export async function dropExpiredCounters(ctx: Context): Promise<void> {
+  await ctx.db.delete(counters).where(lt(counters.resetsAt, ctx.now()));
+}

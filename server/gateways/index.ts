@@ -1,0 +1,17 @@
+import type { Settings } from '../settings';
+import { smtpMail, type Mail } from './mail';
+import { kannelSms, type Sms } from './sms';
+
+/** A missing gateway makes its feature say that it is unavailable. */
+export interface Gateways {
+  mail?: Mail;
+  sms?: Sms;
+}
+
+export function realGateways(settings: Settings): Gateways {
+  const { SMTP_URL, KANNEL_URL } = settings;
+  return {
+    mail: SMTP_URL ? smtpMail(SMTP_URL, settings.OPERATOR_EMAIL) : undefined,
+    sms: KANNEL_URL ? kannelSms(KANNEL_URL) : undefined,
+  };
+}

@@ -1,0 +1,21 @@
+import { sql } from 'drizzle-orm';
+import type { routes } from '../contract/api';
+import { accountHandlers } from './accounts/routes';
+import type { Handlers } from './http/handlers';
+import { moduleHandlers } from './modules/routes';
+import { synchronise } from './sync/synchronise';
+
+export const handlers: Handlers<typeof routes> = {
+  async 'GET /health'(ctx) {
+    await ctx.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  },
+  'GET /operator': async ({ settings }) => ({
+    name: settings.OPERATOR_NAME,
+    address: settings.OPERATOR_ADDRESS,
+    email: settings.OPERATOR_EMAIL,
+  }),
+  'POST /sync': (ctx, call) => synchronise(ctx, call, call.body),
+  ...accountHandlers,
+  ...moduleHandlers,
+};

@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import type { WorkOf } from '../../contract/api/sync';
+import { gradeAttempt } from '../../contract/rules/grading';
+import { quizIdOf } from '../../contract/rules/outline';
+import type { Context } from '../context';
+import { one } from '../db/rows';
+import { attempts, completions } from '../db/schema/learning';
+import { markingKeys } from '../db/schema/modules';
+import { markingKey } from '../modules/published';
+import type { Stamp } from '../sync/stamp';
+
+export async function saveAttempt(
+  tx: Context,
+  work: WorkOf<'attempt'>,
+  stamp: Stamp,
+): Promise<void> {
+  const { questions } = await markingKey(tx, work.quizId, work.version);
+  await tx.db
+    .insert(attempts)
+    .values({ ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });
+}
+
+export async function saveCompletion(
+  tx: Context,
+  { lessonId }: WorkOf<'completion'>,
+  stamp: Stamp,
+): Promise<void> {
+  // Every lesson ever published has a quiz, even one that a newer version dropped.
+  await tx.db
+    .select({ version: markingKeys.version })
+    .from(markingKeys)
+    .where(eq(markingKeys.quizId, quizIdOf(lessonId)))
+    .limit(1)
+    .then(one);
+  await tx.db
+    .insert(completions)
+    .values({ ...stamp, id: lessonId, completedAt: stamp.at })
+    .onConflictDoNothing();
+}

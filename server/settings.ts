@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { countryCode } from '../contract/api/fields';
+
+const required = z.string('is missing');
+const count = z.coerce.number().int().min(0);
+const list = z
+  .string()
+  .default('')
+  .transform(value => value.split(/[\s,;]+/).filter(Boolean));
+
+const schema = z.object({
+  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SECRET: required.min(32, 'must have 32 characters or more'),
+  OPERATOR_NAME: required,
+  OPERATOR_ADDRESS: required,
+  OPERATOR_EMAIL: required.pipe(z.email()),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: count.max(65535).default(3000),
+  TRUSTED_PROXIES: count.default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  KANNEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_EXTRA_COUNTRIES: list.pipe(z.array(countryCode)),
+  SMS_DAILY_BUDGET: count.default(5000),
+});
+
+export type Settings = z.output<typeof schema>;
+
+/** Throws one error that names every missing or malformed setting, and none of their values. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+  );
+}

@@ -1,0 +1,33 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { user as userSchema } from '../../contract/api/accounts';
+import type { SyncOutcome } from '../../contract/api/sync';
+import { limits } from '../../contract/limits';
+import type { Context } from '../context';
+import type { UserRow } from '../db/schema/accounts';
+import { attempts, completions } from '../db/schema/learning';
+import { shortHash } from '../http/replies';
+
+const syncedTables = { attempts, completions };
+
+/** A cursor is the number of the last work that the phone has, then a hash of its user record. */
+export async function pull(
+  ctx: Context,
+  user: UserRow,
+  cursor: string = '',
+): Promise<Omit<SyncOutcome, 'results'>> {
+  const [heldSeq, heldHash] = cursor.split('.');
+  // A phone is ahead of the server only after a restored backup, and then starts over.
+  const after = Number(heldSeq) > user.syncSeq ? 0 : Number(heldSeq);
+  const upTo = Math.min(after + limits.pageSize, user.syncSeq);
+  const userHash = shortHash(JSON.stringify(userSchema.parse(user)));
+
+  const changes: Record<string, object[]> = userHash === heldHash ? {} : { users: [user] };
+  for (const [name, table] of upTo > after ? Object.entries(syncedTables) : []) {
+    const rows = await ctx.db
+      .select()
+      .from(table)
+      .where(and(eq(table.userId, user.id), gt(table.seq, after), lte(table.seq, upTo)));
+    if (rows.length > 0) changes[name] = rows;
+  }
+  return { changes, cursor: `${upTo}.${userHash}`, more: upTo < user.syncSeq };
+}
