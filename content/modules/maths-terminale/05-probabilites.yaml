@@ -19,7 +19,7 @@
 - id: reconnaitre-loi
   prompt: Dans quels cas le nombre compté suit-il une loi binomiale ?
   options:
-    - right: Les six obtenus en dix lancers d'un dé
+    - right: Les résultats pairs en dix lancers d'un dé
     - right: Les boules rouges en cinq tirages avec remise
     - wrong: Les boules rouges en cinq tirages sans remise
     - wrong: Les lancers nécessaires pour obtenir un six
