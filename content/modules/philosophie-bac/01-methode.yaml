@@ -1,5 +1,5 @@
 - id: presuppose-art
-  prompt: Que présuppose le sujet « Pourquoi avons-nous besoin de l'art ? » ?
+  prompt: Un sujet demande « Pourquoi avons-nous besoin de l'art ? » Que présuppose-t-il ?
   options:
     - wrong: Que l'art doit imiter la nature
     - wrong: Que chacun est artiste
@@ -8,7 +8,7 @@
   explanation: >-
     Demander pourquoi nous en avons besoin, c'est admettre que ce besoin existe. Dire que l'art est un luxe serait contester ce présupposé.
 - id: sens-peut-on
-  prompt: Quelles questions sont contenues dans le sujet « Peut-on tout dire ? » ?
+  prompt: Un sujet demande « Peut-on tout dire ? » Quelles questions contient-il ?
   options:
     - right: Est-il possible de tout dire ?
     - wrong: Est-on obligé de tout dire ?
