@@ -186,7 +186,7 @@ questions:
       Sembène y raconte la grève des cheminots du Dakar-Niger. Le roman de Kourouma est critique lui aussi, mais suit un prince déchu.
   - id: sens-doit-on
     lesson: philosophie-bac/methode
-    prompt: Sur quoi porte d'abord le sujet « Doit-on tenir ses promesses ? » ?
+    prompt: Un sujet demande « Doit-on tenir ses promesses ? » Sur quoi porte-t-il d'abord ?
     options:
       - right: Une obligation
       - wrong: Une capacité
