@@ -32,7 +32,7 @@
     - wrong: Chercher la phrase dans votre mémoire
     - right: Laisser un blanc et suivre le cours
   explanation: >-
-    Le blanc se comblera après la séance. Pendant que vous copiez le voisin, vous manquez la suite et le retard grandit.
+    Le blanc se comblera après la séance. Pendant que vous copiez sur le voisin, vous manquez la suite et le retard grandit.
 - id: note-fidele
   prompt: Vous entendez « Les semis réussissent à condition que les pluies soient régulières ». Quelle note garde le sens ?
   options:

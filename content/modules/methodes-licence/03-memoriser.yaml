@@ -14,7 +14,7 @@
     - wrong: Deux heures le matin, deux le même soir
     - right: Quatre fois une heure, sur trois semaines
   explanation: >-
-    Espacer les séances oblige à retrouver ce qui commence à s'effacer. Une séance massive donne une impression de maîtrise, mais l'oubli est ensuite plus rapide.
+    Espacer les séances oblige à retrouver ce qui commence à s'effacer. Une seule longue séance donne une impression de maîtrise, mais l'oubli est ensuite plus rapide.
 - id: carte-manquee
   prompt: Dans le système de Leitner, vous échouez sur une carte revue chaque semaine. Qu'en faites-vous ?
   options:

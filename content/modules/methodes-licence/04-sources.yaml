@@ -39,7 +39,7 @@
   prompt: Un assistant d'intelligence artificielle vous propose un article que ni vous ni la bibliothécaire ne retrouvez. Que faites-vous ?
   options:
     - wrong: Vous le citez sans numéro de page
-    - right: Vous cherchez une autre source, consultable
+    - right: Vous cherchez une autre source
     - wrong: Vous le mettez en bibliographie
   explanation: >-
     Cet article n'existe peut-être pas. Une référence sert à vérifier une affirmation : appuyez-vous sur un document que vous avez réellement consulté.
