@@ -34,7 +34,7 @@
   explanation: >-
     Les racines portent les causes, comme la chaleur pendant le transport. Les revenus perdus et le départ des clients sont des conséquences, donc des branches.
 - id: role-registre
-  prompt: Un projet suit le taux de vaccination grâce au registre du centre de santé. Dans le cadre logique, qu'est ce registre ?
+  prompt: Un projet suit le taux de vaccination grâce au registre du centre de santé. Dans le cadre logique, que représente ce registre ?
   options:
     - wrong: Un indicateur de résultat
     - wrong: Une hypothèse extérieure

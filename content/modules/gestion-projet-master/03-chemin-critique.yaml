@@ -15,7 +15,7 @@
     - wrong: 6 jours
     - wrong: 10 jours
   explanation: >-
-    La marge absorbe 4 jours, et il en reste 2. Le projet ne reculerait de 6 jours que si la tâche était critique dès le départ.
+    La marge absorbe 4 des 6 jours de retard : la fin recule de 2 jours. Le projet ne reculerait de 6 jours que si la tâche était critique dès le départ.
 - id: proprietes-chemin
   prompt: Quelles affirmations sur le chemin critique sont exactes ?
   options:

@@ -28,9 +28,9 @@
 - id: perte-attendue
   prompt: Quel risque présente la plus forte perte attendue ?
   options:
-    - right: Une panne probable à 40 %, coûtant 10 millions
-    - wrong: Un incendie probable à 2 %, coûtant 100 millions
-    - wrong: Un retard probable à 80 %, coûtant 3 millions
+    - right: Une panne (probabilité de 40 %, coût de 10 millions)
+    - wrong: Un incendie (probabilité de 2 %, coût de 100 millions)
+    - wrong: Un retard (probabilité de 80 %, coût de 3 millions)
   explanation: >-
     Probabilité × dommage donne 4 millions pour la panne, 2 pour l'incendie et 2,4 pour le retard. Le dommage le plus lourd ne fait pas toujours la plus forte perte attendue.
 - id: reponse-assurance
