@@ -16,7 +16,7 @@
   explanation: >-
     Ce sont la pertinence et l'exogénéité. Un bon instrument peut être corrélé à la variable expliquée, pourvu que ce lien passe par la variable endogène.
 - id: calcul-wald
-  prompt: Un bon tiré au sort fait passer l'adoption d'une semence de 25 % à 75 %, et augmente la récolte moyenne de 100 kg. Que vaut l'estimateur de Wald de l'effet de l'adoption ?
+  prompt: Un bon d'achat attribué par tirage au sort fait passer l'adoption d'une semence de 25 % à 75 %, et augmente la récolte moyenne de 100 kg. Que vaut l'estimateur de Wald de l'effet de l'adoption ?
   options:
     - wrong: 50 kg
     - wrong: 100 kg
