@@ -3,7 +3,7 @@
   options:
     - wrong: Comment l'éducation peut-elle transformer l'avenir du continent africain ?
     - wrong: Pourquoi la désastreuse réforme des collèges a-t-elle échoué à Zinder ?
-    - right: Quel lien unit la distance au collège et l'abandon des filles à Zinder ?
+    - right: À Zinder, le décrochage des filles est-il lié à la distance au collège ?
   explanation: >-
     Elle précise une relation, une population et un lieu. La question sur le continent est sans limites, et celle sur la réforme la condamne avant l'enquête.
 - id: hypotheses-refutables
@@ -12,7 +12,7 @@
     - right: Le paillage augmente le rendement du sorgho
     - wrong: Le climat peut agir ou non sur les récoltes
     - wrong: Tout échec a une cause à jamais indétectable
-    - right: Les retards de paiement baissent avec l'âge
+    - right: Les impayés baissent avec l'âge du client
   explanation: >-
     Des mesures pourraient contredire l'effet du paillage ou celui de l'âge. Un énoncé compatible avec toutes les observations ne peut pas être mis à l'épreuve.
 - id: concept-et-mesure

@@ -42,4 +42,4 @@
     - wrong: Un mot de passe plus long sur la session
     - right: Une copie chiffrée restée au laboratoire
   explanation: >-
-    Seule une copie conservée ailleurs survit au vol du sac. Le chiffrement protège la confidentialité, mais ne rend pas les fichiers perdus.
+    Seule une copie conservée ailleurs survit au vol du sac. Le chiffrement protège la confidentialité, mais ne permet pas de récupérer des fichiers perdus.
