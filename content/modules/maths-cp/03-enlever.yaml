@@ -25,7 +25,7 @@
     Le singe a tout mangé. Il ne reste rien : 5 − 5 = 0.
 
 - id: perles-ami
-  prompt: Ami a 8 perles. Elle perd 3 perles. Quel calcul donne ce qui reste ?
+  prompt: Amina a 8 perles. Elle perd 3 perles. Quel calcul donne ce qui reste ?
   options:
     - wrong: 3 − 3
     - wrong: 8 + 3

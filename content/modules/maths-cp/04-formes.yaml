@@ -23,7 +23,7 @@
   explanation: C'est un rectangle. Dans un carré, les 4 côtés ont la même longueur.
 
 - id: forme-tournee
-  prompt: Tu tournes un carré en carton sur sa pointe. Combien de côtés a-t-il maintenant ?
+  prompt: Tu poses un carré en carton sur sa pointe. Combien de côtés a-t-il maintenant ?
   options:
     - right: 4
     - wrong: 5
