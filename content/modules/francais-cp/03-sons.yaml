@@ -7,12 +7,12 @@
   explanation: À la fin de « savon », tu entends « on ». Dans « soupe », tu entends « ou ».
 
 - id: lettres-de-ou
-  prompt: Quelles lettres font le son « ou » ?
+  prompt: Quel animal pond des œufs ? Choisis le mot bien écrit.
   options:
-    - wrong: a et n
-    - wrong: o et n
-    - right: o et u
-  explanation: Le son « ou » s'écrit avec o et u. Avec o et n, tu lis « on ».
+    - wrong: la pole
+    - wrong: la ponle
+    - right: la poule
+  explanation: Dans « poule », le son « ou » s'écrit avec o et u. Avec o et n, tu lis « on ».
 
 - id: debut-comme-chat
   prompt: Quel mot commence par le même son que « chat » ?
