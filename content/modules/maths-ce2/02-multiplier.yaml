@@ -9,7 +9,7 @@
     Tu peux partir de 7 × 7 = 49 et ajouter encore 7 : cela fait 56. Le nombre 54 est 6 × 9.
 
 - id: minibus-places
-  prompt: Un minibus transporte 18 personnes. Combien de personnes transportent 4 minibus pareils ?
+  prompt: Un minibus a 18 places. Combien y a-t-il de places dans 4 minibus pareils ?
   options:
     - wrong: 22
     - right: 72
