@@ -6,7 +6,7 @@
     - right: cacao
     - wrong: citron
   explanation: >-
-    Tous commencent par c. « Cacao » et « canne » continuent par a. À la troisième lettre, c vient avant n.
+    Tous commencent par c. « Cacao » et « canne » continuent par a, qui vient avant i et o. À la troisième lettre, c vient avant n.
 
 - id: synonyme-batir
   prompt: Quel verbe est un synonyme de « bâtir » ?
