@@ -20,12 +20,12 @@
 - id: reconnaitre-le-futur
   prompt: Quelles phrases sont au futur simple ?
   options:
-    - right: Nous ferons du thé.
-    - right: Vous aurez un vélo.
-    - wrong: Nous préparons le thé.
+    - right: Nous ferons un feu.
+    - right: Vous verrez la mer.
+    - wrong: Nous tirons le filet.
     - wrong: Vous réparez un vélo.
   explanation: >-
-    « Ferons » et « aurez » sont les futurs de faire et d'avoir. « Préparons » et « réparez » sont au présent. Au futur, on dirait « préparerons » et « réparerez ».
+    « Ferons » et « verrez » sont les futurs de faire et de voir. « Tirons » et « réparez » sont au présent. Au futur, on dirait « tirerons » et « réparerez ».
 - id: infinitif-irai
   prompt: Quel est l'infinitif du verbe dans « Samedi, j'irai à Bouaké » ?
   options:
