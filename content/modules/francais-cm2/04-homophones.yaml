@@ -2,10 +2,10 @@
   prompt: >-
     Complète dans l'ordre : « Kadi ___ mal ___ la tête. »
   options:
-    - right: a, puis à
-    - wrong: a, puis a
-    - wrong: à, puis à
-    - wrong: à, puis a
+    - right: « a », puis « à »
+    - wrong: « a », puis « a »
+    - wrong: « à », puis « à »
+    - wrong: « à », puis « a »
   explanation: >-
     On peut dire « Kadi avait mal » : le premier mot est le verbe avoir, sans accent. « Mal avait la tête » ne se dit
     pas : le second prend un accent.
@@ -35,13 +35,14 @@
 
 - id: remplacer-ou
   prompt: >-
-    « Veux-tu du riz ou du fonio ? » Quel remplacement prouve que « ou » s'écrit sans accent ?
+    Dans quelle phrase faut-il écrire « ou », sans accent ?
   options:
-    - wrong: à quel endroit
-    - right: ou bien
-    - wrong: à quel moment
+    - wrong: Voici le village ___ je suis né.
+    - right: Veux-tu du riz ___ du fonio ?
+    - wrong: Sais-tu ___ se trouve la gare ?
   explanation: >-
-    La phrase propose un choix : du riz ou bien du fonio. Avec un accent, « où » indique un lieu ou un moment.
+    On peut dire « du riz ou bien du fonio » : il n'y a pas d'accent. Dans les deux autres phrases, « où » indique un
+    lieu et prend un accent.
 
 - id: phrases-sans-faute
   prompt: Dans quelles phrases « son » ou « sont » est-il bien écrit ?
