@@ -47,5 +47,5 @@
     - wrong: Boire l'eau claire du marigot
     - wrong: Se rincer tous dans la même cuvette
   explanation: >-
-    Le savon enlève les microbes et le couvercle arrête les mouches. L'eau du marigot ou d'une cuvette commune peut en
-    contenir beaucoup.
+    Le savon enlève les microbes et le couvercle arrête les mouches. L'eau du marigot ou d'une cuvette commune peut
+    contenir beaucoup de microbes.
