@@ -41,7 +41,7 @@
     On divise la population par la superficie : 6 000 ÷ 200 = 30. Vérifie avec 30 × 200 = 6 000.
 
 - id: cultures-vivrieres
-  prompt: Quelles cultures sont des cultures vivrières ?
+  prompt: Lesquelles de ces cultures sont vivrières ?
   options:
     - right: Le mil
     - wrong: Le cacao
