@@ -62,7 +62,7 @@ questions:
       - wrong: revenue
       - wrong: revenus
     explanation: >-
-      Avec être, le participe s'accorde avec le sujet. Il désigne deux filles : on écrit le féminin pluriel, en -es.
+      Avec être, le participe s'accorde avec le sujet. Ce sujet désigne deux filles : on écrit le féminin pluriel, en -es.
 
   - id: lettre-freres
     lesson: francais-cm2/participe-passe
@@ -82,10 +82,10 @@ questions:
     prompt: >-
       Complète dans l'ordre : « ___ dit que les bergers ___ déjà loin. »
     options:
-      - right: On, puis sont
-      - wrong: Ont, puis sont
-      - wrong: Ont, puis son
-      - wrong: On, puis son
+      - right: « On », puis « sont »
+      - wrong: « Ont », puis « sont »
+      - wrong: « Ont », puis « son »
+      - wrong: « On », puis « son »
     explanation: >-
       On peut dire « il dit que les bergers étaient loin ». Le premier mot est le pronom « on », le second le verbe «
       sont ».
@@ -238,7 +238,7 @@ questions:
       - right: Dormir sous une moustiquaire
       - wrong: Éviter les plats trop huileux
       - wrong: Porter un chapeau au soleil
-      - right: Vider les eaux stagnantes
+      - right: Supprimer les eaux stagnantes
     explanation: >-
       Le paludisme se transmet par la piqûre d'un moustique : il faut l'empêcher de piquer et de pondre. L'huile et le
       soleil n'y sont pour rien.
