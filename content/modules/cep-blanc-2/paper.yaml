@@ -83,10 +83,10 @@ questions:
     prompt: >-
       Complète dans l'ordre : « L'infirmier ___ arrivé ___ il a ouvert le dispensaire. »
     options:
-      - right: est, puis et
-      - wrong: et, puis est
-      - wrong: est, puis est
-      - wrong: et, puis et
+      - right: « est », puis « et »
+      - wrong: « et », puis « est »
+      - wrong: « est », puis « est »
+      - wrong: « et », puis « et »
     explanation: >-
       On peut dire « était arrivé » : c'est le verbe être. Le second mot relie deux actions et signifie « et puis ».
 
@@ -165,7 +165,7 @@ questions:
   - id: vente-velo
     lesson: maths-cm2/prix-pourcentages
     prompt: >-
-      Un vélo revient à 30 000 F à un marchand. Il veut un bénéfice égal à 15 % de ce prix. Combien doit-il le vendre ?
+      Le prix de revient d'un vélo est de 30 000 F. Le marchand veut un bénéfice égal à 15 % de ce prix. Combien doit-il vendre le vélo ?
     options:
       - wrong: 4 500 F
       - right: 34 500 F
@@ -188,7 +188,7 @@ questions:
   - id: piquet-chevre
     lesson: maths-cm2/aires-volumes
     prompt: >-
-      Une chèvre attachée à un piquet broute un disque de 5 m de rayon. Quelle est environ l'aire de ce disque ?
+      Une chèvre attachée à un piquet broute l'herbe sur un disque de 5 m de rayon. Quelle est environ l'aire de ce disque ?
     options:
       - wrong: 314 m²
       - wrong: 31,4 m²
