@@ -35,7 +35,7 @@
     Ali a plus de pièces. Mais ses pièces font seulement 30 francs. Binta a 50 francs. Elle a le plus d'argent.
 
 - id: echanger-cent
-  prompt: Tu échanges une pièce de 100 francs. Combien de pièces de 50 francs reçois-tu ?
+  prompt: Tu as une pièce de 100 francs. Tu l'échanges contre des pièces de 50 francs. Combien de pièces reçois-tu ?
   options:
     - right: 2 pièces
     - wrong: 4 pièces
