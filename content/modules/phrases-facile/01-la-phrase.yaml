@@ -9,7 +9,7 @@
 
 - id: finir-phrase
   prompt: >-
-    Awa dit : « Je bois du. » Quel mot finit sa phrase ?
+    Awa commence une phrase par « Je bois du ». Quel mot finit sa phrase ?
   options:
     - right: lait
     - wrong: boire
