@@ -23,7 +23,7 @@
     - right: Avant de manger
     - right: Après les toilettes
   explanation: >-
-    Les microbes reviennent toute la journée. Le matin ne suffit pas. Lave tes mains avant de manger et après les toilettes.
+    Les microbes reviennent toute la journée. Le matin ne suffit pas. Lave-toi les mains avant de manger et après les toilettes.
 
 - id: rincer-a-trois
   prompt: Trois enfants doivent se rincer les mains. Quelle est la bonne façon ?

@@ -1,5 +1,5 @@
 title: Ma santé, pas à pas
-summary: Tu apprends à laver tes mains, à boire une eau sûre, à bien manger et à éviter le paludisme.
+summary: Tu apprends à te laver les mains, à boire une eau sûre, à bien manger et à éviter le paludisme.
 kind: grade
 subject: science
 language: fr
