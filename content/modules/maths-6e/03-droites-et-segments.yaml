@@ -19,7 +19,7 @@
 - id: proprietes-mediatrice
   prompt: Que peut-on affirmer de la médiatrice d'un segment ?
   options:
-    - right: Elle passe par son milieu.
+    - right: Elle le coupe en son milieu.
     - wrong: Elle passe par une de ses extrémités.
     - right: Elle lui est perpendiculaire.
     - wrong: Elle a la même longueur que lui.

@@ -17,7 +17,7 @@
   explanation: >-
     Un angle obtus mesure plus de 90° et moins de 180°, même de très peu. À 90° exactement, l'angle est droit ; à 89°, il est encore aigu.
 - id: bissectrice
-  prompt: On trace la bissectrice d'un angle de 70°. Combien mesure chacun des deux angles obtenus ?
+  prompt: On trace la bissectrice d'un angle de 70°. Combien mesure chacun des deux angles ainsi formés ?
   options:
     - right: 35°
     - wrong: 140°
