@@ -31,7 +31,7 @@
     - wrong: Il était une fois un pauvre pêcheur.
     - wrong: Soudain, un crocodile surgit de l'eau.
     - wrong: Il se mit alors en route vers le fleuve.
-    - right: Désormais, tous les villageois vécurent en paix.
+    - right: Désormais, tous vécurent en paix.
   explanation: >-
     « Désormais » annonce un calme qui va durer. « Il était une fois » présente aussi un état, mais c'est celui du début.
 - id: sens-de-peripeties
