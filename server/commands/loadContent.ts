@@ -1,6 +1,6 @@
 import { loadContent } from '../content/load';
 import { openDatabase, type Database } from '../db/connect';
-import { createLog } from '../log';
+import { createLog, underlyingError } from '../log';
 
 let database: Database | undefined;
 try {
@@ -11,9 +11,8 @@ try {
   const counts = Object.entries(publication).map(([outcome, ids]) => `${ids.length} ${outcome}`);
   console.log(`Modules: ${counts.join(', ')}`);
 } catch (error) {
-  // A failed query's own message holds every parameter, and its cause says what went wrong.
-  const reason = error instanceof Error && error.cause ? error.cause : error;
-  console.error((reason instanceof Error && reason.message) || reason);
+  const { message, code } = underlyingError(error as Error);
+  console.error(message || code);
   process.exitCode = 1;
 } finally {
   await database?.pool.end();

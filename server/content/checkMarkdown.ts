@@ -3,13 +3,15 @@ import { replaceFormulas } from '../../contract/rules/markup';
 import type { MarkdownPassage } from './moduleTexts';
 import { problemAt, type Problem } from './problems';
 
-// HTML is parsed only to be found. Without text_join, an escaped `\*` stays apart from plain text.
-const parser = new MarkdownIt({ html: true }).disable('text_join');
+// HTML is parsed only to be found.
+const parser = new MarkdownIt({ html: true });
 type Token = ReturnType<typeof parser.parse>[number];
 
 const INLINE = '\uE000';
 const DISPLAYED = '\uE001';
-const BLANK = '\uE002';
+const LITERAL = '\uE002';
+/** Blanks to fill in, and marks escaped on purpose. */
+const literals = /_{3,}|\\[*_~`|#!\\]/g;
 const formulaMark = /[\uE000\uE001]/;
 
 const NO_HTML = 'HTML would show as typed';
@@ -38,10 +40,10 @@ function lift({ text, role }: MarkdownPassage): string {
   const unboxed = role === 'lesson' ? text.replace(/^:::.*$/gm, '') : text;
   return replaceFormulas(unboxed, formula =>
     formula.startsWith('$$') ? formula.replace(/^.*$/gm, DISPLAYED) : INLINE,
-  ).replace(/_{3,}/g, BLANK);
+  ).replace(literals, LITERAL);
 }
 
-function faultOf(token: Token, markdown: string): string | undefined {
+function faultOf(token: Token): string | undefined {
   const { type, tag, content } = token;
   if (type === 'text') return leftovers.find(([pattern]) => pattern.test(content))?.[1];
   if (type === 'heading_open' && tag === 'h1') return 'Only the title uses "#": sections use "##"';
@@ -49,8 +51,7 @@ function faultOf(token: Token, markdown: string): string | undefined {
     return 'A "$$" formula stands alone in its paragraph, between blank lines';
   }
   if (type === 'image') {
-    const path = parser.normalizeLinkText(token.attrGet('src') ?? '');
-    if (!/^(\.\/)?figures\//.test(path) || !markdown.includes(`](${path}`)) {
+    if (!/^(\.\/)?figures\//.test(token.attrGet('src') ?? '')) {
       return 'An image is a file in its module, written ![description](figures/name.svg)';
     }
     if (!content.trim()) return 'The figure needs a description between its square brackets';
@@ -63,7 +64,7 @@ function faultOf(token: Token, markdown: string): string | undefined {
 }
 
 function countCells(row: string): number {
-  return row.replace(/^\s*\||\|$/g, '').split(/(?<!\\)\|/).length;
+  return row.replace(/^\s*\||\|$/g, '').split('|').length;
 }
 
 /** Finds Markdown that a phone would show raw, drop or fail to load. */
@@ -82,7 +83,7 @@ export function checkMarkdown(passage: MarkdownPassage): Problem[] {
     blockRow = token.map?.[0] ?? blockRow;
     let row = blockRow;
     for (const part of [token, ...(token.children ?? [])]) {
-      report(row, faultOf(part, markdown));
+      report(row, faultOf(part));
       if (part.type.endsWith('break')) row++;
     }
     if (token.type === 'table_open') {

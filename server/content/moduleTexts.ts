@@ -3,7 +3,7 @@ import type { Figure } from './figures';
 import { problemAt, type Passage, type Problem } from './problems';
 import { setTypography } from './typography';
 
-const figurePath = /(?<=\]\()(?:\.\/)?(figures\/[^\s)]+)/g;
+const figurePath = /(?<=\]\() *<?(?:\.\/)?(figures\/[^\s)>]+)>?/g;
 
 export interface MarkdownPassage extends Passage {
   role: 'lesson' | 'option' | 'prose';

@@ -1,5 +1,15 @@
 import { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import type { Formula } from '../../../contract/api/modules';
+import {
+  boxOf,
+  compose,
+  numbersIn,
+  project,
+  spanOf,
+  squeeze,
+  type Box,
+  type Frame,
+} from './geometry';
 import { FormulaError } from './mathjax';
 
 /** A `Formula` before its glyphs are numbered within a pack. */
@@ -9,35 +19,19 @@ export interface Drawing {
   bars: number[][];
 }
 
-/** MathJax only moves and scales, so each axis is handled on its own. */
-interface Axis {
-  shift: number;
-  scale: number;
-  /** What a nested <svg> lets through, in the formula's own coordinates. */
-  clip?: Span;
-}
-type Span = [from: number, to: number];
-type Frame = [x: Axis, y: Axis];
-
-function numbersIn(text: unknown): number[] {
-  return (String(text).match(/-?\d*\.?\d+/g) ?? []).map(Number);
+/** A glyph or, with no path, a bar. Lengths are in thousandths of an em. */
+interface Shape {
+  path?: string;
+  frame: Frame;
+  ink: Box;
 }
 
-function round(value: number, decimals = 0): number {
+function round(value: number, decimals: number): number {
   return Number(value.toFixed(decimals)) || 0;
 }
 
 function hundredths(thousandths: number, decimals = 0): number {
   return round(thousandths / 10, decimals);
-}
-
-function compose(axis: Axis, shift: number, scale = 1): Axis {
-  return { ...axis, shift: axis.shift + axis.scale * shift, scale: axis.scale * scale };
-}
-
-function project({ shift, scale }: Axis, start: number, length: number): Span {
-  const [from, to] = [shift + scale * start, shift + scale * (start + length)];
-  return scale > 0 ? [from, to] : [to, from];
 }
 
 function transformed([x, y]: Frame, transform = ''): Frame {
@@ -50,76 +44,69 @@ function transformed([x, y]: Frame, transform = ''): Frame {
   return [x, y];
 }
 
-/** The shaft of an arrow or brace is the same all along, so squeezing it equals clipping it. */
-function squeezed(axis: Axis, coordinates: number[]): Axis {
-  if (!axis.clip) return axis;
-  const start = Math.min(...coordinates);
-  const [from, to] = project(axis, start, Math.max(...coordinates) - start);
-  const [shownFrom, shownTo] = [Math.max(from, axis.clip[0]), Math.min(to, axis.clip[1])];
-  const ratio = Math.max(0, shownTo - shownFrom) / (to - from);
-  return { shift: shownFrom + (axis.shift - from) * ratio, scale: axis.scale * ratio };
+function glyphShape(path: string, clipped: Frame): Shape {
+  const [across, up] = boxOf(path);
+  const frame: Frame = [squeeze(clipped[0], across), squeeze(clipped[1], up)];
+  return { path, frame, ink: [project(frame[0], across), project(frame[1], up)] };
 }
 
-function placementOf(path: string, frame: Frame): number[] {
-  const points = frame[0].clip ? numbersIn(path) : [];
-  const [x, y] = frame.map((axis, parity) =>
-    squeezed(
-      axis,
-      points.filter((_, index) => index % 2 === parity),
-    ),
-  ) as Frame;
-  const [scaleX, scaleY] = [round(x.scale, 3), round(y.scale, 3)];
-  const position = [hundredths(x.shift), hundredths(y.shift)];
-  if (scaleX !== scaleY) return [...position, scaleX, scaleY];
-  return scaleX === 1 ? position : [...position, scaleX];
-}
-
-function collect(element: LiteElement, outer: Frame, drawing: Drawing): void {
+function shapesOf(element: LiteElement, outer: Frame): Shape[] {
   const { kind, attributes } = element;
   const { x = 0, y = 0, width = 0, height = 0, fill = 'currentColor' } = attributes;
-  let frame = transformed(outer, attributes.transform);
-  const [left, right] = project(frame[0], Number(x), Number(width));
-  const [bottom, top] = project(frame[1], Number(y), Number(height));
-
   if (kind === 'text') throw new FormulaError('a character is missing from the maths font');
   const framed = attributes['data-mml-node'] === 'menclose' || 'data-frame' in attributes;
   if (framed || fill !== 'currentColor' || !['g', 'path', 'rect', 'svg'].includes(kind)) {
     throw new FormulaError("phones can't draw frames, rules or colours");
   }
 
-  if (kind === 'path' && attributes.d) {
-    drawing.marks.push({ path: attributes.d, placement: placementOf(attributes.d, frame) });
-  } else if (kind === 'rect' && right > left && top > bottom) {
-    const [from, to] = [hundredths(left), hundredths(right)];
-    drawing.bars.push([from, hundredths(bottom), to - from, hundredths(top - bottom, 1)]);
-  } else if (kind === 'svg') {
-    const [viewX = 0, viewY = 0] = numbersIn(attributes.viewBox);
-    frame = [
-      { ...compose(frame[0], Number(x) - viewX), clip: [left, right] },
-      { ...compose(frame[1], Number(y) - viewY), clip: [bottom, top] },
-    ];
-  }
-  collectChildren(element, frame, drawing);
+  const frame = transformed(outer, attributes.transform);
+  if (kind === 'g') return shapesIn(element, frame);
+  if (kind === 'path') return attributes.d ? [glyphShape(attributes.d, frame)] : [];
+  const box: Box = [
+    project(compose(frame[0], Number(x)), [0, Number(width)]),
+    project(compose(frame[1], Number(y)), [0, Number(height)]),
+  ];
+  if (kind === 'rect') return [{ frame, ink: box }];
+  const [viewX = 0, viewY = 0] = numbersIn(attributes.viewBox);
+  return shapesIn(element, [
+    { ...compose(frame[0], Number(x) - viewX), clip: box[0] },
+    { ...compose(frame[1], Number(y) - viewY), clip: box[1] },
+  ]);
 }
 
-function collectChildren({ children }: LiteElement, frame: Frame, drawing: Drawing): void {
-  for (const child of children) if (child instanceof LiteElement) collect(child, frame, drawing);
+function shapesIn({ children }: LiteElement, frame: Frame): Shape[] {
+  return children.flatMap(child => (child instanceof LiteElement ? shapesOf(child, frame) : []));
 }
 
 /** Reduces MathJax's tree of groups to placed glyphs and bars. */
 export function flatten(svg: LiteElement): Drawing {
-  const [, top = 0, width = 0, height = 0] = numbersIn(svg.attributes.viewBox);
-  const drawing: Drawing = {
-    size: [hundredths(width), hundredths(-top), hundredths(height + top)],
-    marks: [],
-    bars: [],
-  };
   if (!svg.attributes.viewBox) throw new FormulaError('formulas have no tags or line breaks');
-  const upright: Frame = [
+  const shapes = shapesIn(svg, [
     { shift: 0, scale: 1 },
     { shift: 0, scale: -1 },
-  ];
-  collectChildren(svg, upright, drawing);
-  if (!drawing.marks.length && !drawing.bars.length) throw new FormulaError('it shows nothing');
+  ]);
+  if (!shapes.length) throw new FormulaError('it shows nothing');
+
+  // MathJax lets accents and italics spill out of its box, where a phone would cut them off.
+  const [, viewY = 0, width = 0, height = 0] = numbersIn(svg.attributes.viewBox);
+  const [leftmost, right] = spanOf([0, width, ...shapes.flatMap(({ ink }) => ink[0])]);
+  const left = 10 * hundredths(leftmost);
+  const [bottom, top] = spanOf([-viewY, -viewY - height, ...shapes.flatMap(({ ink }) => ink[1])]);
+  const size: Formula['size'] = [hundredths(right - left), hundredths(top), hundredths(-bottom)];
+  const drawing: Drawing = { size, marks: [], bars: [] };
+
+  for (const { path, frame, ink } of shapes) {
+    if (path) {
+      const [x, y] = frame;
+      const [scaleX, scaleY] = [round(x.scale, 3), round(y.scale, 3)];
+      const scales = scaleX !== scaleY ? [scaleX, scaleY] : scaleX !== 1 ? [scaleX] : [];
+      const placement = [hundredths(x.shift - left), hundredths(y.shift), ...scales];
+      drawing.marks.push({ path, placement });
+    } else {
+      const [across, [low, high]] = ink;
+      const [from, to] = [hundredths(across[0] - left), hundredths(across[1] - left)];
+      drawing.bars.push([from, hundredths(low), to - from, hundredths(high - low, 1)]);
+    }
+  }
   return drawing;
 }

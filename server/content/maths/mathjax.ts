@@ -6,6 +6,7 @@ import type { MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js';
 import { RegisterHTMLHandler } from '@mathjax/src/js/handlers/html.js';
 import { TeX } from '@mathjax/src/js/input/tex.js';
 import '@mathjax/src/js/input/tex/ams/AmsConfiguration.js';
+import '@mathjax/src/js/input/tex/configmacros/ConfigMacrosConfiguration.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 import '@mathjax/src/js/util/asyncLoad/esm.js';
@@ -17,7 +18,9 @@ RegisterHTMLHandler(liteAdaptor());
 
 const document = mathjax.document('', {
   InputJax: new TeX({
-    packages: ['base', 'ams'],
+    packages: ['base', 'ams', 'configmacros'],
+    // The font has no glyph of its own for this.
+    macros: { setminus: '\\mathbin{\\backslash}' },
     formatError(_: unknown, { message }: { message: string }): never {
       throw new FormulaError(message);
     },
@@ -32,7 +35,9 @@ const document = mathjax.document('', {
 
 function convert<Result>(formula: string, end: number | undefined): Promise<Result> {
   const options = { display: formula.startsWith('$$'), end };
-  return document.convertPromise(formula.replaceAll('$', ''), options);
+  // Raised, the font's small ring looks like a dot rather than a degree sign.
+  const tex = formula.replaceAll('$', '').replace(/\^\\circ|\^\{\\circ\}/g, '\\text{°}');
+  return document.convertPromise(tex, options);
 }
 
 export function toMathml(formula: string): Promise<MmlNode> {

@@ -28,10 +28,8 @@ function markUnit(row: Term[], next: Term): Term[] {
 }
 
 function joinCelsius(row: Term[], next: Term): Term[] {
-  const last = row.at(-1);
-  if (next.text !== 'C' || !last || printed(last.sup) !== '∘') return [...row, next];
-  const number = last.kind === 'number' ? [{ ...last, sup: [] }] : [];
-  return [...row.slice(0, -1), ...number, { ...next, kind: 'unit', text: '°C' }];
+  if (row.at(-1)?.text !== '°' || next.text !== 'C') return [...row, next];
+  return [...row.slice(0, -1), { ...next, kind: 'unit', text: '°C' }];
 }
 
 function joinNuclide(row: Term[], next: Term): Term[] {

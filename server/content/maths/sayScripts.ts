@@ -24,10 +24,8 @@ function sayIndex({ sub }: Term, voice: Voice): string {
   return voice.phrase('index', sub) + (isShort(sub) ? '' : voice.phrase('endIndex'));
 }
 
-function sayPower(base: Term, voice: Voice): string {
-  const { sup } = base;
+function sayPower({ sup }: Term, voice: Voice): string {
   const power = printed(sup);
-  if (power === '∘') return agree(unitName('°', voice.language), base, voice);
   // Primes, stars and the charges of ions are no powers.
   if (!power || /[′″∗+−]$/.test(power)) return voice.say(sup);
   if (!isShort(sup)) return voice.phrase('power', sup) + voice.phrase('endPower');
