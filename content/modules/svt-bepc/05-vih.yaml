@@ -12,7 +12,7 @@
   options:
     - right: Réutiliser une seringue souillée
     - wrong: Être piqué par un moustique
-    - wrong: Boire dans le gobelet d'un malade
+    - wrong: Boire dans le même gobelet
     - right: Recevoir du sang non testé
   explanation: >-
     Le sang infecté transmet le virus. La salive ne le transmet pas, et le VIH ne se multiplie pas chez le moustique.
