@@ -31,7 +31,7 @@
     - wrong: Un angle inscrit a pour sommet le centre du cercle.
     - right: Un angle inscrit a son sommet sur le cercle.
     - wrong: Un angle inscrit est plus petit qu'un angle droit.
-    - right: Deux angles inscrits de même arc sont égaux.
+    - right: Deux angles inscrits interceptant le même arc sont égaux.
   explanation: >-
     Un angle inscrit a son sommet sur le cercle et sa mesure ne dépend que de l'arc intercepté. Il est obtus lorsque cet arc dépasse un demi-cercle.
 - id: de-part-et-autre

@@ -24,7 +24,7 @@
     - wrong: 6
     - wrong: 10
   explanation: >-
-    Avec $p + c = 12$ et $2p + 4c = 34$, retire le double de la première équation : $2c = 10$. Il y a 5 chèvres ; 7 est le nombre de poules.
+    Avec $p$ poules et $c$ chèvres, on a $p + c = 12$ et $2p + 4c = 34$. Retire de la seconde équation le double de la première : $2c = 10$. Il y a 5 chèvres ; 7 est le nombre de poules.
 - id: couples-demi-plan
   prompt: Quels couples $(x \,;\, y)$ vérifient $2x + y < 6$ ?
   options:
