@@ -42,4 +42,4 @@
     - wrong: Du Cameroun
     - wrong: Du Rwanda
   explanation: >-
-    Le Biafra se situait dans le sud-est du Nigeria, une région pétrolière. Au Congo, c'est le Katanga qui a fait sécession, en 1960.
+    Le Biafra se situait dans le sud-est du Nigeria, une région pétrolière. Dans l'ancien Congo belge, c'est le Katanga qui a fait sécession, en 1960.
