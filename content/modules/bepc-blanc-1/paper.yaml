@@ -247,7 +247,7 @@ questions:
       - wrong: Modibo Keïta
       - right: Kwame Nkrumah
     explanation: >-
-      Nkrumah dirigeait le mouvement national de la Gold Coast. Sékou Touré est associé à la Guinée, Lumumba au Congo et Modibo Keïta au Mali.
+      Nkrumah dirigeait le mouvement national de la Gold Coast. Sékou Touré est associé à la Guinée, Lumumba à l'actuelle RDC et Modibo Keïta au Mali.
   - id: filiere-arachide
     lesson: histoire-geo-bepc/economie-nationale
     prompt: Dans la filière de l'arachide, quelle activité relève du secteur secondaire ?
