@@ -19,10 +19,10 @@
 - id: signe-trinome
   prompt: Quel est l'ensemble des solutions de $(x-2)(x-7)<0$ ?
   options:
-    - wrong: $]-\infty\,;2[$
+    - wrong: $]{-\infty}\,;2[$
     - right: $]2\,;7[$
     - wrong: $]7\,;+\infty[$
-    - wrong: $]-7\,;-2[$
+    - wrong: $]{-7}\,;-2[$
   explanation: >-
     Les racines sont 2 et 7, et le coefficient de $x^2$ est positif. Le produit n'est négatif qu'entre elles : avant 2, ses deux facteurs sont négatifs.
 - id: abscisse-sommet
