@@ -41,4 +41,4 @@
     - wrong: Le verbe « supplier » a pour sujet la terre.
     - right: La sécheresse est ressentie comme une souffrance.
   explanation: >-
-    Interpréter, c'est dire ce que la figure fait comprendre ou ressentir. Nommer le procédé et citer le verbe ne sont que les deux premières étapes.
+    Interpréter, c'est dire ce que la figure fait comprendre ou ressentir. Nommer le procédé et citer le verbe servent seulement à la repérer.
