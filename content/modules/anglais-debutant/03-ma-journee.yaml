@@ -21,10 +21,10 @@
   prompt: >-
     Complète : *Moussa, ___ you live in Bamako?*
   options:
-    - right: Do
-    - wrong: Does
-    - wrong: Are
-    - wrong: Is
+    - right: do
+    - wrong: does
+    - wrong: are
+    - wrong: is
   explanation: >-
     Avec le verbe *live* et le sujet *you*, la question commence par *do*. *Are* est une forme de *be*, comme dans *Are you tired?*
 - id: phrases-habitudes
