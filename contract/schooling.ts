@@ -14,7 +14,7 @@ export const subjects = [
   'philosophy',
   'methods',
   'economics',
-  'computing',
+
   'mixed',
 ] as const;
 

@@ -40,7 +40,10 @@ export const grade = z.int().min(1).max(12);
 export const searchText = optionalText(limits.searchLength);
 
 /** A `Date` on the server, an ISO string on the wire. */
-export const instant = z.date().transform(date => date.toISOString());
+export const instant = z
+  .date()
+  .transform(date => date.toISOString())
+  .pipe(z.string().meta({ format: 'date-time' }));
 /** Milliseconds since 1970 by the phone's own clock, which may be wrong. */
 export const phoneTime = z.int().min(0).max(1e14);
 

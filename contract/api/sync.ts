@@ -38,10 +38,7 @@ const reply = z.object({
   results: z.array(
     z.object({
       id: z.string(),
-      refusal: z
-        .string()
-        .transform(code => code as ErrorCode)
-        .optional(),
+      refusal: (z.string() as z.ZodType<ErrorCode, ErrorCode>).optional(),
     }),
   ),
   changes,

@@ -24,5 +24,10 @@ export function hasCode(error: unknown, ...codes: ErrorCode[]): error is Failure
   return error instanceof Failure && codes.includes(error.code);
 }
 
+/** The server gave no verdict, so the request may or may not have been carried out. */
+export function isPassing(error: unknown): boolean {
+  return hasCode(error, 'offline', 'unexpected', 'database_unavailable', 'too_many_requests');
+}
+
 /** Marks every reply of ours, which tells it apart from an operator's top-up page. */
 export const REQUEST_ID_HEADER = 'lonsira-request-id';

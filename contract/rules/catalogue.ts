@@ -14,7 +14,7 @@ const subjectWords: Record<Subject, string> = {
   philosophy: 'philosophie philosophy',
   methods: 'méthodologie methods',
   economics: 'économie economics gestion',
-  computing: 'informatique computing',
+
   mixed: 'examen blanc mock épreuve sujet',
 };
 const levelWords: Record<LmdLevel, string> = {
@@ -33,13 +33,13 @@ const gradeShorthands: Record<number, string> = {
 };
 
 /** Every word by which someone might look for a module. */
-export function catalogueWords(module: Module, lessonTitles: readonly string[]): string[] {
+export function catalogueWords(module: Module, lessons: readonly { title: string }[]): string[] {
   const { title, summary, subject, grade, exam, lmdLevel } = module;
   const phrases = [
     title,
     summary,
     subjectWords[subject],
-    ...lessonTitles,
+    ...lessons.map(lesson => lesson.title),
     ...(grade ? [gradeName(grade, null), gradeShorthands[grade]] : []),
     ...(exam ? countries.map(country => examName(exam, country.code)) : []),
     exam === 'BAC' ? 'baccalauréat' : '',

@@ -1,46 +1,61 @@
-import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import type { Route } from '../../contract/api/route';
 import { version } from '../../package.json';
 
 const refusal = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
-function describe(name: string, route: Route): RouteConfig {
-  const [method = '', path = ''] = name.split(' ');
+function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
+  return { ...z.toJSONSchema(schema, { io }), $schema: undefined };
+}
+
+function parameters(place: 'path' | 'query', fields?: z.ZodObject): object[] {
+  const { properties = {}, required = [] } = fields ? jsonSchema(fields, 'input') : {};
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema,
+  }));
+}
+
+function operation(route: Route): object {
+  const json = 'application/json';
   return {
-    method: method.toLowerCase() as RouteConfig['method'],
-    path: path.replace(/:(\w+)/g, '{$1}'),
     summary: route.summary,
     security: route.access === 'public' ? [] : [{ bearer: [] }],
-    request: {
-      params: route.params,
-      query: route.query,
-      body: route.body && {
-        required: true,
-        content: { 'application/json': { schema: route.body } },
-      },
+    parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
+    requestBody: route.body && {
+      required: true,
+      content: { [json]: { schema: jsonSchema(route.body, 'input') } },
     },
     responses: {
       200: {
         description: 'Done',
-        content: { [route.produces ?? 'application/json']: { schema: route.reply } },
+        content: { [route.produces ?? json]: { schema: jsonSchema(route.reply, 'output') } },
       },
-      default: { description: 'Refused', content: { 'application/json': { schema: refusal } } },
+      default: { $ref: '#/components/responses/refusal' },
     },
   };
 }
 
 export function openApiDocument(routes: Record<string, Route>): object {
-  return new OpenApiGeneratorV31([
-    {
-      type: 'component',
-      componentType: 'securitySchemes',
-      name: 'bearer',
-      component: { type: 'http', scheme: 'bearer' },
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [name, route] of Object.entries(routes)) {
+    const [method = '', path = ''] = name.replace(/:(\w+)/g, '{$1}').split(' ');
+    (paths[path] ??= {})[method.toLowerCase()] = operation(route);
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Lonsira', version },
+    paths,
+    components: {
+      securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      responses: {
+        refusal: {
+          description: 'Refused',
+          content: { 'application/json': { schema: jsonSchema(refusal, 'input') } },
+        },
+      },
     },
-    ...Object.entries(routes).map(([name, route]) => ({
-      type: 'route' as const,
-      route: describe(name, route),
-    })),
-  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Lonsira', version } });
+  };
 }

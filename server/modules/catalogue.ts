@@ -43,10 +43,7 @@ export async function listModules(
     return rows
       .map(row => ({
         module: listingOf(row),
-        words: catalogueWords(
-          listingOf(row),
-          row.outline.lessons.map(lesson => lesson.title),
-        ),
+        words: catalogueWords(listingOf(row), row.outline.lessons),
       }))
       .sort((a, b) => shelfPlace(a.module) - shelfPlace(b.module));
   });

@@ -15,6 +15,8 @@ export interface Device {
   files: Files;
   connectivity: Connectivity;
   locale: Locale;
+  /** A hook that gives the text size chosen in the phone's settings, where 1 is the usual one. */
+  useFontScale(): number;
   pickers: Pickers;
   share: Share;
   viewers: Viewers;

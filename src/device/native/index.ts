@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import 'react-native-get-random-values';
 import type { Device } from '..';
 import { radioConnectivity } from './connectivity';
@@ -21,6 +22,7 @@ export function nativeDevice(serverUrl: string): Device {
     files,
     connectivity: radioConnectivity(serverUrl),
     locale,
+    useFontScale: () => useWindowDimensions().fontScale,
     pickers,
     share,
     viewers: { WebPage, Pdf },

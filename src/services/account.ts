@@ -1,0 +1,121 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { RouteName } from '../../contract/api';
+import type { ProfileEdit, User } from '../../contract/api/accounts';
+import type { Work } from '../../contract/api/sync';
+import type { Device } from '../device';
+import type { Clock } from '../device/clock';
+import { Downloader } from '../offline/downloader';
+import type { Library } from '../offline/library';
+import { FORMAT, LocalStore } from '../offline/localStore';
+import type { Patch } from '../offline/records';
+import { Replica } from '../offline/replica';
+import { Sync } from '../offline/sync';
+import { inBackground } from '../utils/inBackground';
+import { Api } from './api';
+import { createQueryClient, restoreQueries } from './queryClient';
+import { Session } from './session';
+import type { Transport } from './transport';
+
+export interface AccountParts {
+  device: Pick<Device, 'storage' | 'keychain' | 'files'>;
+  clock: Clock;
+  transport: Transport;
+  library: Library;
+  wantsMedia(): boolean;
+  onRefused(): void;
+}
+
+/** All that belongs to one signed-in user. Accounts share nothing, so no reply can land in another's. */
+export class Account {
+  readonly clock: Clock;
+  readonly library: Library;
+  readonly session: Session;
+  readonly api: Api;
+  readonly replica: Replica;
+  readonly sync: Sync;
+  readonly downloader: Downloader;
+  readonly queries: QueryClient;
+  /** Copies of what the server holds. Signing out clears them. */
+  readonly cache: LocalStore;
+  /** Unfinished work. Like the outbox, it waits for its owner's return. */
+  readonly drafts: LocalStore;
+  /** Where the user's private files go. */
+  readonly folder: string;
+  private readonly store: LocalStore;
+
+  constructor(
+    readonly id: string,
+    private readonly parts: AccountParts,
+  ) {
+    const { device, clock, transport, library, wantsMedia } = parts;
+    this.clock = clock;
+    this.library = library;
+    this.folder = `${FORMAT}/users/${id}`;
+    this.store = new LocalStore(device.storage).within(`users/${id}`);
+    this.cache = this.store.within('cache');
+    this.drafts = this.store.within('drafts');
+    this.session = new Session(id, { ...parts, keychain: device.keychain });
+    this.api = new Api(transport, device.files, this.session);
+    this.replica = new Replica(this.cache, this.store.within('outbox'), clock);
+    this.sync = new Sync(this.replica, this.api, clock);
+    this.downloader = new Downloader({
+      userId: id,
+      api: this.api,
+      files: device.files,
+      library,
+      wantsMedia,
+    });
+    this.queries = createQueryClient(this.cache.within('queries'));
+  }
+
+  async load(): Promise<void> {
+    await Promise.all([
+      this.replica.load(),
+      restoreQueries(this.queries, this.cache.within('queries')),
+    ]);
+  }
+
+  user(): User {
+    const user = this.replica.state.getState().records.users?.[this.id];
+    if (!user) throw new Error('An account is always stored with its user');
+    return user;
+  }
+
+  /** Marks what these routes gave as out of date, and fetches what is on screen. */
+  async refresh(...names: RouteName[]): Promise<void> {
+    await Promise.all(names.map(name => this.queries.invalidateQueries({ queryKey: [name] })));
+  }
+
+  /** Saves work on the phone, shows its effect at once, and sends it when it can. */
+  async queue(work: Work, patches: Patch[], id?: string): Promise<void> {
+    await this.replica.add(work, patches, id);
+    this.sync.soon();
+  }
+
+  editProfile(fields: ProfileEdit): Promise<void> {
+    return this.queue({ kind: 'profile', fields }, [
+      { collection: 'users', fields: { ...fields, id: this.id } },
+    ]);
+  }
+
+  /** Picks up what a lost connection or a spell in the background left undone. */
+  catchUp(): void {
+    inBackground(this.downloader.resumeAll());
+    inBackground(
+      this.queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+    );
+  }
+
+  stop(): void {
+    this.sync.stop();
+    this.queries.clear();
+  }
+
+  async forget({ unsentWork }: { unsentWork: 'keep' | 'erase' }): Promise<void> {
+    this.stop();
+    await this.session.end();
+    await (unsentWork === 'keep' ? this.cache : this.store).clear();
+    await this.parts.device.files.remove(this.folder);
+    await this.library.release(this.id);
+  }
+}

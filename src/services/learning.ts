@@ -1,0 +1,53 @@
+import type { Quiz } from '../../contract/api/modules';
+import { gradeAttempt } from '../../contract/rules/grading';
+import { moduleIdOf } from '../../contract/rules/outline';
+import type { Material } from '../offline/library';
+import { attemptOf, type Sitting } from '../offline/sitting';
+import type { Account } from './account';
+
+export interface OpenQuiz<S extends Sitting = Sitting> {
+  quiz: Quiz;
+  material: Material;
+  /** The sitting that was left unfinished, if any. */
+  saved?: S;
+}
+
+export function completeLesson(account: Account, lessonId: string): Promise<void> {
+  const completedAt = new Date(account.clock.now()).toISOString();
+  return account.queue({ kind: 'completion', lessonId }, [
+    { collection: 'completions', fields: { id: lessonId, completedAt } },
+  ]);
+}
+
+/** An unfinished sitting carries on with the version that it began on. */
+export async function openQuiz<S extends Sitting>(
+  account: Account,
+  quizId: string,
+): Promise<OpenQuiz<S>> {
+  const read = async (version: number, saved?: S): Promise<OpenQuiz<S>> => {
+    const { part, material } = await account.library.read<Quiz>(quizId, version);
+    return { quiz: part, material, saved };
+  };
+  const { module } = await account.downloader.open(moduleIdOf(quizId));
+  const saved = await account.drafts.get<S>(quizId);
+  // Its version is gone only if the user removed that download.
+  return saved
+    ? read(saved.version, saved).catch(() => read(module.version))
+    : read(module.version);
+}
+
+export function saveSitting(account: Account, sitting: Sitting): Promise<void> {
+  return account.drafts.set({ [sitting.quizId]: sitting });
+}
+
+export async function submitSitting(account: Account, sitting: Sitting, quiz: Quiz): Promise<void> {
+  const now = account.clock.now();
+  const work = attemptOf(sitting, now);
+  const fields = {
+    ...gradeAttempt(work, quiz.questions),
+    id: sitting.id,
+    submittedAt: new Date(now).toISOString(),
+  };
+  await account.queue(work, [{ collection: 'attempts', fields }], sitting.id);
+  await account.drafts.remove([sitting.quizId]);
+}

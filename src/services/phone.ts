@@ -1,0 +1,135 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Tokens, User } from '../../contract/api/accounts';
+import type { Device } from '../device';
+import type { Clock } from '../device/clock';
+import { Library } from '../offline/library';
+import { LocalStore } from '../offline/localStore';
+import { createNetworkStore } from '../store/network';
+import { defaultPreferences, type Preferences } from '../store/preferences';
+import { inBackground } from '../utils/inBackground';
+import { Account } from './account';
+import { Api } from './api';
+import { createQueryClient } from './queryClient';
+import type { ServerLink } from './serverLink';
+
+/** What an entry point hands to the app. */
+export interface PhoneParts {
+  device: Device;
+  server: ServerLink;
+  clock: Clock;
+}
+
+interface Roster {
+  accounts: Account[];
+  active?: Account;
+}
+
+/** The app without its screens: who is signed in, and what they share. */
+export class Phone {
+  readonly device: Device;
+  readonly server: ServerLink;
+  readonly clock: Clock;
+  readonly network = createNetworkStore();
+  readonly roster = createStore<Roster>(() => ({ accounts: [] }));
+  readonly preferences: StoreApi<Preferences>;
+  readonly library: Library;
+  /** For the routes that need no sign-in. */
+  readonly api: Api;
+  readonly queries: QueryClient;
+  private readonly store: LocalStore;
+  private subscriptions: (() => void)[] = [];
+
+  constructor({ device, server, clock }: PhoneParts) {
+    this.device = device;
+    this.server = server;
+    this.clock = clock;
+    this.store = new LocalStore(device.storage);
+    this.preferences = createStore(() => defaultPreferences(device.locale));
+    this.library = new Library(this.store.within('library'), device.files);
+    this.api = new Api(this, device.files);
+    this.queries = createQueryClient(this.store.within('queries'));
+  }
+
+  /** Reads the phone's storage. It waits for no request. */
+  async start(): Promise<void> {
+    const [saved, preferences] = await Promise.all([
+      this.store.get<{ ids: string[]; activeId?: string }>('roster'),
+      this.store.get<Preferences>('preferences'),
+      this.library.load(),
+    ]);
+    const accounts = await Promise.all((saved?.ids ?? []).map(id => this.openAccount(id)));
+    this.preferences.setState({ ...preferences });
+    this.roster.setState({ accounts, active: accounts.find(({ id }) => id === saved?.activeId) });
+
+    this.subscriptions = [
+      this.device.connectivity.subscribe(connected => {
+        if (connected !== (this.network.getState().reach === 'online')) this.syncAll();
+      }),
+      this.network.subscribe(({ reach }, before) => {
+        const { active } = this.roster.getState();
+        if (reach !== 'online') active?.sync.keepTrying();
+        else if (before.reach !== 'online') active?.catchUp();
+      }),
+    ];
+    this.wake();
+  }
+
+  /** Called at launch, and on each return from the background. */
+  wake(): void {
+    this.syncAll();
+    this.roster.getState().active?.catchUp();
+  }
+
+  stop(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.roster.getState().accounts.forEach(account => account.stop());
+  }
+
+  async setPreferences(changes: Partial<Preferences>): Promise<void> {
+    this.preferences.setState(changes);
+    await this.store.set({ preferences: this.preferences.getState() });
+  }
+
+  async signIn({ user, ...tokens }: Tokens & { user: User }): Promise<Account> {
+    const account = await this.openAccount(user.id);
+    await account.session.keep(tokens);
+    await account.replica.accept({ users: [user] });
+    await this.setRoster({ accounts: [account], active: account });
+    account.sync.soon();
+    return account;
+  }
+
+  async signOut(account: Account): Promise<void> {
+    // The phone forgets the tokens whether or not the server can be told.
+    await account.api.call('POST /auth/sign-out', {}).catch(() => undefined);
+    await this.forget(account, 'keep');
+  }
+
+  async forget(account: Account, unsentWork: 'keep' | 'erase'): Promise<void> {
+    await this.setRoster({ accounts: [], active: undefined });
+    await account.forget({ unsentWork });
+  }
+
+  private syncAll(): void {
+    this.roster.getState().active?.sync.soon();
+  }
+
+  private async openAccount(id: string): Promise<Account> {
+    const account: Account = new Account(id, {
+      device: this.device,
+      clock: this.clock,
+      library: this.library,
+      transport: this,
+      wantsMedia: () => !this.preferences.getState().textOnly,
+      onRefused: () => inBackground(this.forget(account, 'keep')),
+    });
+    await account.load();
+    return account;
+  }
+
+  private async setRoster({ accounts, active }: Roster): Promise<void> {
+    this.roster.setState({ accounts, active });
+    await this.store.set({ roster: { ids: accounts.map(({ id }) => id), activeId: active?.id } });
+  }
+}
