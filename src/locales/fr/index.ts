@@ -1,0 +1,8 @@
+import errors from '../../../contract/errors/fr.json';
+import account from './account.json';
+import common from './common.json';
+import home from './home.json';
+import learning from './learning.json';
+import me from './me.json';
+
+export default { account, common, errors, home, learning, me };

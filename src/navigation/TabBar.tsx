@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Icon, { type IconName } from '../components/Icon';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { pageWidth, radius, space, TAB_BAR_HEIGHT, themedStyles, typography } from '../theme';
+import type { TabRoutes } from './routes';
+
+const icons: Record<keyof TabRoutes, IconName> = {
+  Learn: 'bookOpen',
+  Me: 'user',
+};
+
+export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inset = useWindowDimensions().width < 360 ? space.xs : space.md;
+  return (
+    <View
+      style={[
+        styles.dock,
+        {
+          bottom: insets.bottom + space.sm,
+          left: insets.left + inset,
+          right: insets.right + inset,
+        },
+      ]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const active = index === state.index;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              aria-label={t(`common.tabs.${name}`)}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={active && styles.disc}>
+                <Icon name={icons[name]} size={24} color={active ? 'inverse' : 'muted'} />
+              </View>
+              {!active && (
+                <Text color="muted" centered numberOfLines={2} style={styles.label}>
+                  {t(`common.tabs.${name}`)}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  dock: { position: 'absolute' },
+  bar: {
+    ...pageWidth,
+    flexDirection: 'row',
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.xl,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.16)',
+  },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  // Like the systems' own tab bars, it keeps its size when text grows.
+  label: { ...typography.tag, maxWidth: 76, lineHeight: 15, letterSpacing: -0.3 },
+  disc: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,22 @@
+import AttemptsScreen from '../screens/learning/AttemptsScreen';
+import CatalogueScreen from '../screens/learning/CatalogueScreen';
+import LessonScreen from '../screens/learning/LessonScreen';
+import ModuleScreen from '../screens/learning/ModuleScreen';
+import QuizScreen from '../screens/learning/QuizScreen';
+import ResultScreen from '../screens/learning/ResultScreen';
+import DownloadsScreen from '../screens/me/DownloadsScreen';
+import UnsentWorkScreen from '../screens/me/UnsentWorkScreen';
+import type { Screens } from './Navigator';
+import Tabs from './Tabs';
+
+export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSetup'>> = {
+  Tabs,
+  Catalogue: CatalogueScreen,
+  Module: ModuleScreen,
+  Lesson: LessonScreen,
+  Quiz: QuizScreen,
+  Result: ResultScreen,
+  Attempts: AttemptsScreen,
+  Downloads: DownloadsScreen,
+  UnsentWork: UnsentWorkScreen,
+};

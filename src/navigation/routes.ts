@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ModuleFilter } from '../../contract/api/modules';
+import type { ProfileDraft } from '../utils/schooling';
+
+export type TabRoutes = {
+  Learn: undefined;
+  Me: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Code: { sentTo: string; membersOnly: boolean; referralCode: string };
+  ProfileSetup: { step: number; draft: ProfileDraft } | undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Catalogue: ModuleFilter | undefined;
+  Module: { moduleId: string };
+  Lesson: { lessonId: string };
+  Quiz: { quizId: string };
+  Result: { attemptId: string };
+  Attempts: { moduleId?: string };
+  Downloads: undefined;
+  UnsentWork: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Cover from '../../components/Cover';
+import Loaded from '../../components/Loaded';
+import ModulePills from '../../components/ModuleCard/ModulePills';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useModuleDetail } from '../../hooks/queries/useModules';
+import { useDownload } from '../../hooks/useDownloads';
+import { useLessonProgress } from '../../hooks/useProgress';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+import DownloadPanel from './DownloadPanel';
+import ModuleContents from './ModuleContents';
+
+const coverStyle = { height: 124 };
+
+export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'>): ReactNode {
+  const { t } = useTranslation();
+  const { moduleId } = route.params;
+  const detail = useModuleDetail(moduleId);
+  const outline = useDownload(moduleId) ?? detail.data;
+  const { done, next } = useLessonProgress(outline?.lessons ?? []);
+
+  if (!outline)
+    return (
+      <Screen title={t('learning.module')}>
+        <Loaded query={detail} />
+      </Screen>
+    );
+  const { module } = outline;
+  return (
+    <Screen
+      title={module.title}
+      onRefresh={detail.refetch}
+      navyFooter
+      footer={
+        next && (
+          <Button
+            look="success"
+            label={done ? t('common.continue') : t('common.start')}
+            onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
+          />
+        )
+      }
+    >
+      <Card flush>
+        <Cover subject={module.subject} iconSize={48} style={coverStyle} />
+        <Stack style={{ padding: space.lg }}>
+          <ModulePills module={module} />
+          <Text>{module.summary}</Text>
+          <DownloadPanel moduleId={moduleId} latest={detail.data?.module} />
+        </Stack>
+      </Card>
+      <ModuleContents outline={outline} />
+    </Screen>
+  );
+}
