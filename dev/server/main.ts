@@ -1,0 +1,40 @@
+import { createServer } from 'vite';
+import { loadContent } from '../../server/content/load';
+import { openDatabase } from '../../server/db/connect';
+import { createLog } from '../../server/log';
+import { exitWithCause, serveUntilStopped } from '../../server/process';
+import { createDevApp } from './devApp';
+import { ensureDevDatabase } from './localDatabase';
+import { previewConfig } from './preview';
+import { devSettings } from './settings';
+import { StandIns } from './standIns';
+
+async function main(): Promise<void> {
+  const settings = devSettings({ ...process.env, DATABASE_URL: await ensureDevDatabase() });
+  const log = createLog(settings.LOG_LEVEL);
+  const database = await openDatabase(settings.DATABASE_URL, log);
+  console.log('Loading the content…');
+  await loadContent(database.db, 'content');
+
+  const standIns = new StandIns(({ to, text }) => console.log(`To ${to}: ${text}`));
+  const { port } = await serveUntilStopped({
+    settings,
+    log,
+    database,
+    gateways: standIns.gateways,
+    now: () => new Date(),
+    createApp: ctx => createDevApp(ctx, standIns),
+  });
+
+  const serverUrl = `http://${settings.HOST.replace('0.0.0.0', '127.0.0.1')}:${port}`;
+  const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
+  await (await createServer(previewConfig(serverUrl, previewPort))).listen();
+
+  console.log(`
+Lonsira is running.
+  App      http://127.0.0.1:${previewPort}
+  API      ${serverUrl}
+`);
+}
+
+main().catch(exitWithCause);
