@@ -70,6 +70,7 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-import-type-side-effects': 'error',
       // React Navigation is typed through a global namespace.
@@ -111,6 +112,11 @@ export default defineConfig(
         },
       ],
     },
+  },
+  // Drizzle infers a column's type, and has no name for it.
+  {
+    files: ['server/db/schema/columns.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -16,4 +16,7 @@ export const limits = {
   syncBatch: 100,
   nameLength: 80,
   searchLength: 100,
+  /** In whole units of the account's currency. */
+  smallestWithdrawal: 1000,
+  largestWithdrawal: 10_000_000,
 } as const;

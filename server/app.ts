@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { routes } from '../contract/api';
 import { Failure } from '../contract/errors';
+import { createConsole } from './console';
 import type { Context } from './context';
 import { handlers } from './handlers';
 import { asFailure, errorReply, statusOf } from './http/errors';
@@ -13,6 +14,7 @@ export function createApp(ctx: Context): Hono<HttpEnv> {
   const app = new Hono<HttpEnv>();
   app.use(logRequests(ctx));
   mountRoutes(app, ctx, routes, handlers);
+  app.route('/console', createConsole(ctx));
 
   const document = openApiDocument(routes);
   app.get('/openapi.json', http => sendJson(http, document));

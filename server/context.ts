@@ -1,5 +1,6 @@
 import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
+import { Failure, type ErrorCode } from '../contract/errors';
 import type { Db } from './db/connect';
 import type { Gateways } from './gateways';
 import type { Settings } from './settings';
@@ -22,6 +23,14 @@ export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T
 
 export function fromNow(ctx: Context, milliseconds: number): Date {
   return new Date(ctx.now().getTime() + milliseconds);
+}
+
+/** For `catch`: logs why an outside service failed, and tells the user only that it did. */
+export function gatewayFailed(ctx: Context, code: ErrorCode): (err: unknown) => never {
+  return err => {
+    ctx.log.error({ err, code }, 'A gateway failed');
+    throw new Failure(code);
+  };
 }
 
 export async function remember<T extends object>(

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { routes } from '../contract/api';
 import { accountHandlers } from './accounts/routes';
+import { creditHandlers } from './credits/routes';
+import { earningHandlers } from './earnings/routes';
 import type { Handlers } from './http/handlers';
 import { moduleHandlers } from './modules/routes';
 import { synchronise } from './sync/synchronise';
@@ -18,4 +20,6 @@ export const handlers: Handlers<typeof routes> = {
   'POST /sync': (ctx, call) => synchronise(ctx, call, call.body),
   ...accountHandlers,
   ...moduleHandlers,
+  ...creditHandlers,
+  ...earningHandlers,
 };

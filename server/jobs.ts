@@ -1,9 +1,11 @@
 import { eq, lte } from 'drizzle-orm';
-import { HOUR, SECOND } from '../contract/time';
+import { HOUR, MINUTE, SECOND } from '../contract/time';
 import { dropOldCodes } from './accounts/codes';
 import { fromNow, type Context } from './context';
 import { dropExpiredCounters } from './counters';
+import { finishPurchases, reclaimRefunds } from './credits/purchases';
 import { jobRuns } from './db/schema/service';
+import { advancePayouts } from './earnings/payouts';
 
 interface Job {
   everyMs: number;
@@ -12,6 +14,9 @@ interface Job {
 }
 
 export const jobs: Record<string, Job> = {
+  payouts: { everyMs: 10 * SECOND, run: advancePayouts },
+  purchases: { everyMs: MINUTE, run: finishPurchases },
+  storeRefunds: { everyMs: HOUR, run: reclaimRefunds },
   codes: { everyMs: HOUR, run: dropOldCodes },
   counters: { everyMs: HOUR, run: dropExpiredCounters },
 };

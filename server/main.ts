@@ -1,8 +1,9 @@
 import { createApp } from './app';
+import { exitWithCause } from './command';
 import { openDatabase } from './db/connect';
 import { realGateways } from './gateways';
 import { createLog } from './log';
-import { exitWithCause, serveUntilStopped } from './process';
+import { serveUntilStopped } from './process';
 import { readSettings } from './settings';
 
 async function main(): Promise<void> {

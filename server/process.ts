@@ -1,5 +1,4 @@
 import { startJobs } from './jobs';
-import { underlyingError } from './log';
 import { startServer, type RunningServer, type ServerParts } from './start';
 
 /** Serves and runs the jobs until the process is told to stop. */
@@ -13,10 +12,4 @@ export async function serveUntilStopped(parts: ServerParts): Promise<RunningServ
     process.exit(0);
   });
   return server;
-}
-
-/** Ends a command with the cause of its failure, rather than a stack trace. */
-export function exitWithCause(error: Error): never {
-  console.error(underlyingError(error).message);
-  process.exit(1);
 }

@@ -23,6 +23,12 @@ const schema = z.object({
   KANNEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   SMS_EXTRA_COUNTRIES: list.pipe(z.array(countryCode)),
   SMS_DAILY_BUDGET: count.default(5000),
+
+  REFERRAL_REWARD_XOF: count.default(250),
+  REFERRAL_REWARD_XAF: count.default(250),
+  REFERRAL_REWARD_GNF: count.default(3500),
+  REFERRAL_REWARD_CDF: count.default(1000),
+  STORE_REVIEWERS: list.pipe(z.array(z.email().toLowerCase().or(z.e164()))),
 });
 
 export type Settings = z.output<typeof schema>;

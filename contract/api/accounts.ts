@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { exams, languages, lmdLevels, roles } from '../schooling';
-import { countryCode, grade, instant, line, nothing, optionalText, text } from './fields';
+import {
+  countryCode,
+  errorCode,
+  grade,
+  instant,
+  line,
+  nothing,
+  optionalText,
+  text,
+} from './fields';
 import type { Routes } from './route';
 
 const a11y = z.object({
@@ -48,7 +57,7 @@ export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string
 
 const verification = typedContact.extend({
   code: typedCode,
-  referralCode: optionalText(100).optional(),
+  referralCode: optionalText(1000).default(''),
   deviceName: optionalText(100).default(''),
   /** After `account_dormant`: leave the old account and take the number for a new one. */
   startFresh: z.boolean().default(false),
@@ -77,7 +86,7 @@ export const accountRoutes = {
     summary: 'Sign in with a code',
     access: 'public',
     body: verification,
-    reply: tokens.extend({ isNew: z.boolean(), user }),
+    reply: tokens.extend({ isNew: z.boolean(), user, referralRefusal: errorCode.optional() }),
   },
   'POST /auth/refresh': {
     summary: 'Exchange a refresh token for new tokens',

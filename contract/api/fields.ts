@@ -47,6 +47,14 @@ export const instant = z
 /** Milliseconds since 1970 by the phone's own clock, which may be wrong. */
 export const phoneTime = z.int().min(0).max(1e14);
 
+/** Made by the caller, so that a request sent twice is carried out once. */
+export const requestId = z.string().regex(/^[\w.:-]{1,80}$/);
+export const errorCode = z.string() as z.ZodType<ErrorCode, ErrorCode>;
+export const serial = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number);
+export const numberedPages = z.object({ cursor: serial.optional() });
 export const byUuid = z.object({ id: uuid });
 export const byContentId = z.object({ id: contentId });
 /** The reply of a route that has nothing to say: `{}`. */

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { creditRoutes } from './credits';
+import { earningRoutes } from './earnings';
 import { moduleRoutes } from './modules';
 import type { Sent } from './route';
 import { serviceRoutes } from './service';
@@ -10,6 +12,8 @@ export const routes = {
   ...accountRoutes,
   ...moduleRoutes,
   ...syncRoutes,
+  ...creditRoutes,
+  ...earningRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { ErrorCode } from '../errors';
 import { limits } from '../limits';
 import { profileEdit, user } from './accounts';
-import { phoneTime, uuid } from './fields';
+import { unlock } from './credits';
+import { errorCode, phoneTime, uuid } from './fields';
 import { attempt, attemptWork, completion, completionWork } from './learning';
 import type { Routes } from './route';
 
@@ -19,6 +19,7 @@ const changes = z
     users: z.array(user),
     attempts: z.array(attempt),
     completions: z.array(completion),
+    unlocks: z.array(unlock),
   })
   .partial();
 
@@ -38,7 +39,7 @@ const reply = z.object({
   results: z.array(
     z.object({
       id: z.string(),
-      refusal: (z.string() as z.ZodType<ErrorCode, ErrorCode>).optional(),
+      refusal: errorCode.optional(),
     }),
   ),
   changes,

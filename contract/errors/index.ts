@@ -26,7 +26,14 @@ export function hasCode(error: unknown, ...codes: ErrorCode[]): error is Failure
 
 /** The server gave no verdict, so the request may or may not have been carried out. */
 export function isPassing(error: unknown): boolean {
-  return hasCode(error, 'offline', 'unexpected', 'database_unavailable', 'too_many_requests');
+  return hasCode(
+    error,
+    'offline',
+    'unexpected',
+    'database_unavailable',
+    'too_many_requests',
+    'storage_full',
+  );
 }
 
 /** Marks every reply of ours, which tells it apart from an operator's top-up page. */

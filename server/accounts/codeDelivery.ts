@@ -3,7 +3,7 @@ import { Failure, type ErrorCode } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import type { Language } from '../../contract/schooling';
 import { DAY, HOUR } from '../../contract/time';
-import type { Context } from '../context';
+import { gatewayFailed, type Context } from '../context';
 import { countUse, uncountUse } from '../counters';
 import { keyedHash } from '../secrets';
 import { issueCode } from './codes';
@@ -74,10 +74,9 @@ export async function mailCode(
 ): Promise<void> {
   const { mail } = ctx.gateways;
   if (!mail) throw new Failure('mail_unavailable');
-  await mail.send({ to, ...codeMessage(code, language) }).catch((err: unknown) => {
-    ctx.log.error({ err }, 'An e-mail could not be sent');
-    throw new Failure('mail_unavailable');
-  });
+  await mail
+    .send({ to, ...codeMessage(code, language) })
+    .catch(gatewayFailed(ctx, 'mail_unavailable'));
 }
 
 async function textCode(
@@ -99,10 +98,7 @@ async function textCode(
     if (spent > SMS_DAILY_BUDGET) throw new Failure('sms_budget_spent');
     const { text } = codeMessage(await issueCode(ctx, mobile.address), language);
     if (membersOnly && !(await findByContact(ctx, mobile))) return { membersOnly };
-    await sms.send({ to: mobile.address, text }).catch((err: unknown) => {
-      ctx.log.error({ err }, 'An SMS could not be sent');
-      throw new Failure('sms_unavailable');
-    });
+    await sms.send({ to: mobile.address, text }).catch(gatewayFailed(ctx, 'sms_unavailable'));
     sent = true;
     return { membersOnly };
   } finally {

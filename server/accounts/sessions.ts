@@ -64,6 +64,11 @@ export async function endSessions(ctx: Context, ...which: [SQL, ...SQL[]]): Prom
   await ctx.db.delete(sessions).where(and(...which));
 }
 
+export async function suspendUser(ctx: Context, userId: string): Promise<void> {
+  await updateUser(ctx, userId, { suspendedAt: ctx.now() });
+  await endSessions(ctx, eq(sessions.userId, userId));
+}
+
 const sessionWithUser = prepared(db =>
   db
     .select({ user: users, session: sessions })

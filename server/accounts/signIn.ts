@@ -1,33 +1,41 @@
 import type { Tokens, Verification } from '../../contract/api/accounts';
-import { Failure } from '../../contract/errors';
+import { Failure, type ErrorCode } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import { DAY } from '../../contract/time';
 import { fromNow, type Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
+import { welcomeInvitee } from '../earnings/referrals';
 import { withCode } from './codes';
 import { parseContact, type Contact } from './contact';
 import { openSession } from './sessions';
 import { createUser, findByContact, updateUser } from './users';
 
 /** Operators give unused numbers to new customers, so an SMS alone stops being proof. */
-export function needsSecondProof(ctx: Context, user: UserRow, contact: Contact): boolean {
-  return contact.kind === 'phone' && user.activeAt < fromNow(ctx, -limits.dormantDays * DAY);
+export function isDormant(ctx: Context, user: UserRow): boolean {
+  return user.activeAt < fromNow(ctx, -limits.dormantDays * DAY);
 }
 
 export function signIn(
   ctx: Context,
   request: Verification,
-): Promise<Tokens & { user: UserRow; isNew: boolean }> {
+): Promise<Tokens & { user: UserRow; isNew: boolean; referralRefusal?: ErrorCode }> {
   const contact = parseContact(request);
   return withCode(ctx, contact.address, request.code, async tx => {
+    const returning = await returningUser(tx, contact, request.startFresh);
     const user =
-      (await returningUser(tx, contact, request.startFresh)) ??
+      returning ??
       (await createUser(tx, {
         [contact.kind]: contact.address,
         country: contact.country,
         language: request.language,
       }));
-    return { ...(await openSession(tx, user.id, request.deviceName)), user, isNew: !user.role };
+    const referralRefusal = await welcomeInvitee(tx, user, contact, request.referralCode);
+    return {
+      ...(await openSession(tx, user.id, request.deviceName)),
+      user,
+      isNew: !user.role,
+      referralRefusal,
+    };
   });
 }
 
@@ -38,7 +46,7 @@ async function returningUser(
 ): Promise<UserRow | undefined> {
   const user = await findByContact(tx, contact);
   if (!user) return undefined;
-  if (needsSecondProof(tx, user, contact)) {
+  if (contact.kind === 'phone' && isDormant(tx, user)) {
     if (!startFresh) throw new Failure('account_dormant');
     await updateUser(tx, user.id, { phone: null, formerPhone: user.phone });
     return undefined;

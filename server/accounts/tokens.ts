@@ -4,6 +4,7 @@ import { remember, type Context } from '../context';
 interface Claims {
   access: { sid: string };
   refresh: { sid: string; generation: number };
+  staff: { staffId: string; generation: number };
 }
 
 function signingKey(ctx: Context): Promise<CryptoKey> {

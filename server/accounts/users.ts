@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ProfileEdit } from '../../contract/api/accounts';
-import { Failure } from '../../contract/errors';
 import { laterFields } from '../../contract/rules/merging';
 import type { Context } from '../context';
 import { one } from '../db/rows';
@@ -31,11 +30,17 @@ export function updateUser(
   return ctx.db.update(users).set(fields).where(eq(users.id, userId)).returning().then(one);
 }
 
+function livingUser(userId: string): SQL | undefined {
+  return and(eq(users.id, userId), isNull(users.deletionRequestedAt));
+}
+
+export function readUser(ctx: Context, userId: string): Promise<UserRow> {
+  return ctx.db.select().from(users).where(livingUser(userId)).then(one);
+}
+
 /** Reads a user afresh, and makes their other transactions wait for this one. */
-export async function lockUser(tx: Context, userId: string): Promise<UserRow> {
-  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (!user || user.deletionRequestedAt) throw new Failure('not_found');
-  return user;
+export function lockUser(tx: Context, userId: string): Promise<UserRow> {
+  return tx.db.select().from(users).where(livingUser(userId)).for('no key update').then(one);
 }
 
 export async function editProfile(

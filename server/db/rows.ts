@@ -1,10 +1,18 @@
-import { Failure } from '../../contract/errors';
+import { Failure, type ErrorCode } from '../../contract/errors';
+import { underlyingError } from '../log';
 import type { Db } from './connect';
 
 /** The row that a query was after. */
 export function one<Row>([row]: Row[]): Row {
   if (!row) throw new Failure('not_found');
   return row;
+}
+
+/** For `catch`: turns the breach of a unique constraint into a refusal. */
+export function onDuplicate(code: ErrorCode): (error: Error) => never {
+  return error => {
+    throw underlyingError(error).code === '23505' ? new Failure(code) : error;
+  };
 }
 
 /** Builds a hot query once for each database, rather than on every request. */

@@ -1,11 +1,15 @@
 import type { Settings } from '../settings';
 import { smtpMail, type Mail } from './mail';
+import type { Payouts } from './payouts';
 import { kannelSms, type Sms } from './sms';
+import type { Store } from './stores';
 
 /** A missing gateway makes its feature say that it is unavailable. */
 export interface Gateways {
   mail?: Mail;
   sms?: Sms;
+  stores: { google?: Store; apple?: Store };
+  payouts?: Payouts;
 }
 
 export function realGateways(settings: Settings): Gateways {
@@ -13,5 +17,6 @@ export function realGateways(settings: Settings): Gateways {
   return {
     mail: SMTP_URL ? smtpMail(SMTP_URL, settings.OPERATOR_EMAIL) : undefined,
     sms: KANNEL_URL ? kannelSms(KANNEL_URL) : undefined,
+    stores: {},
   };
 }

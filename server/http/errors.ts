@@ -9,6 +9,7 @@ import { underlyingError } from '../log';
 
 const statusesByCode: [RegExp, ContentfulStatusCode][] = [
   [/^unauthorized$|^session_ended$/, 401],
+  [/^insufficient_/, 402],
   [/^forbidden$|^account_|_locked$|_only$/, 403],
   [/not_found$/, 404],
   [/_changed$|_taken$|^already_|_open$/, 409],

@@ -1,6 +1,32 @@
+import { and, desc, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgSelect } from 'drizzle-orm/pg-core';
+
+/** A few screenfuls: users pay for each byte. */
+export const SHORT_PAGE = 30;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor?: string;
+}
+
+interface Numbering<Row> {
+  where?: SQL;
+  /** A column that only grows, and its value in a row. */
+  by: PgColumn;
+  numberOf(row: Row): number;
+  cursor?: number;
+}
+
+export async function newestFirst<Query extends PgSelect>(
+  query: Query,
+  { where, by, numberOf, cursor }: Numbering<Awaited<Query>[number]>,
+): Promise<Page<Awaited<Query>[number]>> {
+  const older = cursor === undefined ? undefined : sql`${by} < ${cursor}::bigint`;
+  const rows = await query
+    .where(and(where, older))
+    .orderBy(desc(by))
+    .limit(SHORT_PAGE + 1);
+  return pageOf(rows, SHORT_PAGE, numberOf);
 }
 
 /** `rows` holds at least one more than `size` when there is another page. */

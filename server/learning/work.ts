@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { one } from '../db/rows';
 import { attempts, completions } from '../db/schema/learning';
 import { markingKeys } from '../db/schema/modules';
+import { qualifyInvitee } from '../earnings/referrals';
 import { markingKey } from '../modules/published';
 import type { Stamp } from '../sync/stamp';
 
@@ -36,4 +37,5 @@ export async function saveCompletion(
     .insert(completions)
     .values({ ...stamp, id: lessonId, completedAt: stamp.at })
     .onConflictDoNothing();
+  await qualifyInvitee(tx, stamp.userId);
 }

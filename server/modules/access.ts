@@ -1,13 +1,21 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { Failure } from '../../contract/errors';
 import type { Context } from '../context';
 import { one, prepared } from '../db/rows';
+import { unlocks } from '../db/schema/credits';
 import { modules } from '../db/schema/modules';
 
 const accessToModule = prepared(db =>
   db
-    .select({ version: modules.version, open: sql<boolean>`${modules.creditCost} = 0` })
+    .select({
+      version: modules.version,
+      open: sql<boolean>`${modules.creditCost} = 0 or ${unlocks.id} is not null`,
+    })
     .from(modules)
+    .leftJoin(
+      unlocks,
+      and(eq(unlocks.id, modules.id), eq(unlocks.userId, sql.placeholder('userId'))),
+    )
     .where(eq(modules.id, sql.placeholder('moduleId')))
     .prepare('module_access'),
 );

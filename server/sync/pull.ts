@@ -4,10 +4,11 @@ import type { SyncOutcome } from '../../contract/api/sync';
 import { limits } from '../../contract/limits';
 import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
+import { unlocks } from '../db/schema/credits';
 import { attempts, completions } from '../db/schema/learning';
 import { shortHash } from '../http/replies';
 
-const syncedTables = { attempts, completions };
+const syncedTables = { attempts, completions, unlocks };
 
 /** A cursor is the number of the last work that the phone has, then a hash of its user record. */
 export async function pull(

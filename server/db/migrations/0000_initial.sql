@@ -33,6 +33,7 @@ CREATE TABLE "users" (
 	"a11y" jsonb DEFAULT '{"largeText":false,"highContrast":false,"audio":false,"extraTime":false}'::jsonb NOT NULL,
 	"edit_times" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"credit_balance" integer DEFAULT 0 NOT NULL,
+	"earnings" integer DEFAULT 0 NOT NULL,
 	"referral_code" text NOT NULL,
 	"sync_seq" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -42,7 +43,93 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_referralCode_unique" UNIQUE("referral_code"),
-	CONSTRAINT "credits_not_negative" CHECK ("users"."credit_balance" >= 0)
+	CONSTRAINT "credits_not_negative" CHECK ("users"."credit_balance" >= 0),
+	CONSTRAINT "earnings_not_negative" CHECK ("users"."earnings" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "credit_txns" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "credit_txns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"request_id" text,
+	"module_title" text,
+	"store_transaction_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_movement_per_request" UNIQUE("user_id","request_id","reason")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"transaction_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"credits" integer NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	CONSTRAINT "purchases_store_transaction_id_pk" PRIMARY KEY("store","transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "unlocks" (
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"credits" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unlocks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "earning_txns" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "earning_txns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"currency" text NOT NULL,
+	"reason" text NOT NULL,
+	"source_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_movement_per_source" UNIQUE("reason","source_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_clearances" (
+	"identity" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "referrals_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"referrer_id" uuid NOT NULL,
+	"invitee_id" uuid,
+	"status" text DEFAULT 'signed_up' NOT NULL,
+	"reward" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"qualified_at" timestamp (3) with time zone,
+	CONSTRAINT "referrals_inviteeId_unique" UNIQUE("invitee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "used_contacts" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "withdrawals_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"request_id" text NOT NULL,
+	"amount" integer NOT NULL,
+	"currency" text NOT NULL,
+	"country" text NOT NULL,
+	"operator" text NOT NULL,
+	"msisdn" text NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"automatic" boolean DEFAULT false NOT NULL,
+	"operator_reference" text,
+	"failure_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone,
+	CONSTRAINT "one_withdrawal_per_request" UNIQUE("user_id","request_id"),
+	CONSTRAINT "amount_is_positive" CHECK ("withdrawals"."amount" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "attempts" (
@@ -112,6 +199,25 @@ CREATE TABLE "job_runs" (
 	"succeeded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"detail" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "staff_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_receipts" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -119,13 +225,29 @@ CREATE TABLE "sync_receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "used_contacts" ADD CONSTRAINT "used_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marking_keys" ADD CONSTRAINT "marking_keys_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packs" ADD CONSTRAINT "packs_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_destination_hash_index" ON "sign_in_codes" USING btree ("destination_hash");--> statement-breakpoint
+CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone") WHERE "users"."former_phone" is not null;--> statement-breakpoint
+CREATE INDEX "credit_txns_user_id_id_index" ON "credit_txns" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "purchases_store_index" ON "purchases" USING btree ("store") WHERE "purchases"."finished_at" is null;--> statement-breakpoint
+CREATE INDEX "unlocks_user_id_seq_index" ON "unlocks" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "earning_txns_user_id_index" ON "earning_txns" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_id_index" ON "referrals" USING btree ("referrer_id","id");--> statement-breakpoint
+CREATE INDEX "used_contacts_user_id_index" ON "used_contacts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "withdrawals_user_id_number_index" ON "withdrawals" USING btree ("user_id","number");--> statement-breakpoint
+CREATE INDEX "withdrawals_msisdn_index" ON "withdrawals" USING btree ("msisdn");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_withdrawal" ON "withdrawals" USING btree ("user_id") WHERE status in ('requested', 'processing');--> statement-breakpoint
 CREATE INDEX "attempts_user_id_seq_index" ON "attempts" USING btree ("user_id","seq");--> statement-breakpoint
-CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");
+CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_user_id_index" ON "audit_entries" USING btree ("user_id");

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { A11y } from '../../../contract/api/accounts';
 import type { EditTimes } from '../../../contract/rules/merging';
@@ -28,6 +28,8 @@ export const users = pgTable(
       .default({ largeText: false, highContrast: false, audio: false, extraTime: false }),
     editTimes: jsonb().$type<EditTimes>().notNull().default({}),
     creditBalance: integer().notNull().default(0),
+    /** In minor units of the home country's currency. */
+    earnings: integer().notNull().default(0),
     referralCode: text().notNull().unique(),
     /** The number given to this user's latest synced work. */
     syncSeq: integer().notNull().default(0),
@@ -36,7 +38,11 @@ export const users = pgTable(
     suspendedAt: instant(),
     deletionRequestedAt: instant(),
   },
-  table => [check('credits_not_negative', sql`${table.creditBalance} >= 0`)],
+  table => [
+    check('credits_not_negative', sql`${table.creditBalance} >= 0`),
+    check('earnings_not_negative', sql`${table.earnings} >= 0`),
+    index().on(table.formerPhone).where(isNotNull(table.formerPhone)),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

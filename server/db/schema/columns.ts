@@ -1,6 +1,7 @@
-import { customType, timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
+import { bigint, customType, timestamp } from 'drizzle-orm/pg-core';
 
-export const instant = (): PgTimestampBuilderInitial<''> =>
-  timestamp({ withTimezone: true, precision: 3, mode: 'date' });
+export const instant = () => timestamp({ withTimezone: true, precision: 3, mode: 'date' });
+
+export const serialNumber = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -1,0 +1,291 @@
+import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { Hono } from 'hono';
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { z } from 'zod';
+import { line, optionalText, text, uuid } from '../../../contract/api/fields';
+import { countries } from '../../../contract/countries';
+import { Failure } from '../../../contract/errors';
+import { formatMoney } from '../../../contract/rules/money';
+import { cleanCode } from '../../../contract/rules/text';
+import { parseContact, parseEmail } from '../../accounts/contact';
+import { attachContact } from '../../accounts/contactChange';
+import { suspendUser } from '../../accounts/sessions';
+import { isDormant } from '../../accounts/signIn';
+import { lockUser, readUser, updateUser } from '../../accounts/users';
+import type { Context } from '../../context';
+import { moveCredits } from '../../credits/ledger';
+import { onDuplicate } from '../../db/rows';
+import { users, type UserRow } from '../../db/schema/accounts';
+import { creditTxns } from '../../db/schema/credits';
+import { withdrawals } from '../../db/schema/earnings';
+import { payoutTerms } from '../../earnings/referrals';
+import { parseInput } from '../../http/errors';
+import { action, adminsOnly, audit, idIn, type ConsoleEnv, type Desk, type Visit } from '../desk';
+import { Badge, Facts, Panel, Table, utcTime } from '../ui/blocks';
+import { Form, Input } from '../ui/forms';
+import { show } from '../ui/layout';
+import { learnerFacts } from '../ui/learnerFacts';
+
+const RECENT = 20;
+const LARGEST_GRANT = 1000;
+
+/** Exact matches alone, so that the console can't be used to browse children. */
+function matchingUsers(ctx: Context, typed: string): Promise<UserRow[]> {
+  const addresses = countries.flatMap(({ code }) => {
+    try {
+      return [parseContact({ identifier: typed, country: code }).address];
+    } catch {
+      return [];
+    }
+  });
+  const byId = uuid.safeParse(typed).success ? eq(users.id, typed) : undefined;
+  const byContact = [users.phone, users.formerPhone, users.email].map(column =>
+    inArray(column, addresses),
+  );
+  return ctx.db
+    .select()
+    .from(users)
+    .where(
+      and(
+        isNull(users.deletionRequestedAt),
+        or(byId, eq(users.referralCode, cleanCode(typed)), ...byContact),
+      ),
+    );
+}
+
+async function Movements({
+  user,
+  visit,
+}: {
+  user: UserRow;
+  visit: Visit;
+}): Promise<Awaited<JSX.Element>> {
+  const { ctx, say, language } = visit.var;
+  const none = say('Aucun mouvement.', 'Nothing yet.');
+  return (
+    <>
+      <Panel title={say('Derniers mouvements de crédits', 'Latest credit movements')}>
+        <Table
+          rows={await ctx.db
+            .select()
+            .from(creditTxns)
+            .where(eq(creditTxns.userId, user.id))
+            .orderBy(desc(creditTxns.id))
+            .limit(RECENT)}
+          empty={none}
+          columns={[
+            ['Date', row => utcTime(row.createdAt)],
+            [
+              say('Motif', 'Reason'),
+              row => (
+                <>
+                  <code>{row.reason}</code> {row.moduleTitle}
+                </>
+              ),
+            ],
+            [say('Crédits', 'Credits'), row => row.delta],
+          ]}
+        />
+      </Panel>
+      <Panel title={say('Derniers retraits', 'Latest withdrawals')}>
+        <Table
+          rows={await ctx.db
+            .select()
+            .from(withdrawals)
+            .where(eq(withdrawals.userId, user.id))
+            .orderBy(desc(withdrawals.number))
+            .limit(RECENT)}
+          empty={none}
+          columns={[
+            ['Date', row => utcTime(row.createdAt)],
+            [say('Montant', 'Amount'), row => formatMoney(row.amount, row.currency, language)],
+            [
+              say('État', 'Status'),
+              row => (
+                <>
+                  <code>{row.status}</code> {row.operatorReference ?? row.failureReason}
+                </>
+              ),
+            ],
+          ]}
+        />
+      </Panel>
+    </>
+  );
+}
+
+function Measures({ user, visit }: { user: UserRow; visit: Visit }): JSX.Element {
+  const { ctx, say, me } = visit.var;
+  const path = `/console/users/${user.id}`;
+  const reason = <Input label={say('Motif', 'Reason')} name="reason" />;
+  return (
+    <Panel title="Actions">
+      {me.role === 'admin' && (
+        <Form action={`${path}/grant`} submit={say('Offrir des crédits', 'Grant credits')}>
+          <input type="hidden" name="requestId" value={crypto.randomUUID()} />
+          <Input
+            label={say('Crédits', 'Credits')}
+            name="credits"
+            type="number"
+            min={1}
+            max={LARGEST_GRANT}
+          />
+          {reason}
+        </Form>
+      )}
+      {user.phone && isDormant(ctx, user) && (
+        <Form
+          action={`${path}/wake`}
+          submit={say('Confirmer le propriétaire du numéro', 'Confirm the number’s owner')}
+          look="quiet"
+        >
+          {reason}
+        </Form>
+      )}
+      {me.role === 'admin' && user.formerPhone && !user.phone && !user.email && (
+        <Form
+          action={`${path}/recover`}
+          submit={say('Rendre le compte', 'Give the account back')}
+          look="quiet"
+        >
+          <Input label="E-mail" name="email" type="email" />
+          {reason}
+        </Form>
+      )}
+      {user.suspendedAt ? (
+        <Form
+          action={`${path}/reinstate`}
+          submit={say('Lever la suspension', 'Lift the suspension')}
+          look="quiet"
+        >
+          {reason}
+        </Form>
+      ) : (
+        <Form action={`${path}/suspend`} submit={say('Suspendre', 'Suspend')} look="danger">
+          {reason}
+        </Form>
+      )}
+    </Panel>
+  );
+}
+
+const reasoned = { id: uuid, reason: line(300) };
+
+function measure(
+  name: string,
+  take: (tx: Context, userId: string) => Promise<unknown>,
+): ReturnType<typeof action> {
+  return action(name, reasoned, (tx, { id, reason }) =>
+    take(tx, id).then(() => ({ userId: id, detail: reason })),
+  );
+}
+
+const pages = new Hono<ConsoleEnv>()
+  .get('/', async visit => {
+    const { ctx, say } = visit.var;
+    const typed = parseInput(optionalText(254), visit.req.query('q') ?? '');
+    return show(
+      visit,
+      say('Chercher un compte', 'Find an account'),
+      <Panel>
+        <Form action="/console/users" method="get" submit={say('Chercher', 'Search')}>
+          <Input
+            label={say(
+              'Numéro, e-mail, code de parrainage ou identifiant',
+              'Number, e-mail, referral code or id',
+            )}
+            name="q"
+            value={typed}
+          />
+        </Form>
+        {typed && (
+          <Table
+            rows={await matchingUsers(ctx, typed)}
+            empty={say('Aucun compte ne correspond.', 'No account matches.')}
+            columns={[
+              [
+                say('Nom', 'Name'),
+                user => <a href={`/console/users/${user.id}`}>{user.name || user.id}</a>,
+              ],
+              ['Contact', user => user.phone ?? user.email],
+            ]}
+          />
+        )}
+      </Panel>,
+    );
+  })
+  .get('/:id', async visit => {
+    const { ctx, say, language, me } = visit.var;
+    const user = await readUser(ctx, idIn(visit));
+    const terms = payoutTerms(ctx, user);
+    await audit(ctx, me.id, 'user.view', { userId: user.id });
+    return show(
+      visit,
+      user.name || user.id,
+      <div class="columns">
+        <div class="pile">
+          <Measures user={user} visit={visit} />
+          <Movements user={user} visit={visit} />
+        </div>
+        <Panel>
+          {user.suspendedAt && <Badge tone="danger">{say('Suspendu', 'Suspended')}</Badge>}
+          <Facts
+            facts={[
+              ...learnerFacts(user, visit.var),
+              [say('Téléphone', 'Phone'), user.phone],
+              ['E-mail', user.email],
+              [say('Crédits', 'Credits'), user.creditBalance],
+              [
+                say('Gains', 'Earnings'),
+                terms && formatMoney(user.earnings, terms.currency, language),
+              ],
+              [say('Inscription', 'Signed up'), utcTime(user.createdAt)],
+              [say('Dernière activité', 'Last active'), utcTime(user.activeAt)],
+              [say('Identifiant', 'Id'), user.id],
+            ]}
+          />
+        </Panel>
+      </div>,
+    );
+  })
+  .post(
+    '/:id/grant',
+    adminsOnly,
+    action(
+      'credits.grant',
+      { ...reasoned, requestId: uuid, credits: z.coerce.number().int().min(1).max(LARGEST_GRANT) },
+      async (tx, { id, requestId, credits, reason }) => {
+        await lockUser(tx, id);
+        await moveCredits(tx, { userId: id, delta: credits, reason: 'grant', requestId }).catch(
+          onDuplicate('already_handled'),
+        );
+        return { userId: id, detail: `+${credits}: ${reason}` };
+      },
+    ),
+  )
+  .post(
+    '/:id/recover',
+    adminsOnly,
+    action('user.recover', { ...reasoned, email: text(254) }, async (tx, { id, email, reason }) => {
+      const user = await lockUser(tx, id);
+      if (!user.formerPhone || user.phone || user.email) throw new Failure('forbidden');
+      await attachContact(tx, id, { kind: 'email', address: parseEmail(email) });
+      return { userId: id, detail: reason };
+    }),
+  )
+  .post(
+    '/:id/wake',
+    measure('user.confirm_owner', (tx, id) => updateUser(tx, id, { activeAt: tx.now() })),
+  )
+  .post('/:id/suspend', measure('user.suspend', suspendUser))
+  .post(
+    '/:id/reinstate',
+    measure('user.reinstate', (tx, id) => updateUser(tx, id, { suspendedAt: null })),
+  );
+
+export const userDesk: Desk = {
+  path: '/users',
+  title: ['Comptes', 'Users'],
+  roles: ['admin', 'agent'],
+  pages,
+};

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+import { earningRoutes } from '../../contract/api/earnings';
+import { firstName } from '../../contract/rules/text';
+import { inTransaction } from '../context';
+import { users } from '../db/schema/accounts';
+import { referrals, withdrawals } from '../db/schema/earnings';
+import type { Handlers } from '../http/handlers';
+import { newestFirst } from '../http/paging';
+import { payoutTerms } from './referrals';
+import { requestWithdrawal } from './withdrawals';
+
+export const earningHandlers: Handlers<typeof earningRoutes> = {
+  async 'GET /referrals'(ctx, { user, query }) {
+    const { items, nextCursor } = await newestFirst(
+      ctx.db
+        .select({ referral: referrals, name: users.name })
+        .from(referrals)
+        .leftJoin(users, eq(users.id, referrals.inviteeId))
+        .$dynamic(),
+      {
+        where: eq(referrals.referrerId, user.id),
+        by: referrals.id,
+        numberOf: row => row.referral.id,
+        ...query,
+      },
+    );
+    return {
+      code: user.referralCode,
+      earnings: user.earnings,
+      payout: payoutTerms(ctx, user),
+      invitees: items.map(({ referral, name }) => ({ ...referral, name: firstName(name ?? '') })),
+      nextCursor,
+    };
+  },
+  'GET /withdrawals': (ctx, { user, query }) =>
+    newestFirst(ctx.db.select().from(withdrawals).$dynamic(), {
+      where: eq(withdrawals.userId, user.id),
+      by: withdrawals.number,
+      numberOf: row => row.number,
+      ...query,
+    }),
+  'POST /withdrawals': (ctx, { user, body }) =>
+    inTransaction(ctx, tx => requestWithdrawal(tx, user.id, body)),
+};
