@@ -1,12 +1,18 @@
 import type { Hono } from 'hono';
 import { createApp } from '../../server/app';
 import type { Context } from '../../server/context';
+import { parseInput } from '../../server/http/errors';
 import type { HttpEnv } from '../../server/http/request';
+import { grant, grantRequest } from './grant';
 import type { StandIns } from './standIns';
 
 /** The real app, with the routes that let a developer play the outside world. */
 export function createDevApp(ctx: Context, standIns: StandIns): Hono<HttpEnv> {
   const app = createApp(ctx);
   app.get('/dev/outbox', http => http.json({ items: standIns.outbox.items }));
+  app.post('/dev/grant', async http => {
+    await grant(ctx, parseInput(grantRequest, await http.req.json()));
+    return http.json({});
+  });
   return app;
 }

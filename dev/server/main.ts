@@ -1,8 +1,9 @@
 import { createServer } from 'vite';
+import { exitWithCause } from '../../server/command';
 import { loadContent } from '../../server/content/load';
 import { openDatabase } from '../../server/db/connect';
 import { createLog } from '../../server/log';
-import { exitWithCause, serveUntilStopped } from '../../server/process';
+import { serveUntilStopped } from '../../server/process';
 import { createDevApp } from './devApp';
 import { ensureDevDatabase } from './localDatabase';
 import { previewConfig } from './preview';

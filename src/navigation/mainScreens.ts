@@ -6,6 +6,10 @@ import QuizScreen from '../screens/learning/QuizScreen';
 import ResultScreen from '../screens/learning/ResultScreen';
 import DownloadsScreen from '../screens/me/DownloadsScreen';
 import UnsentWorkScreen from '../screens/me/UnsentWorkScreen';
+import BuyCreditsScreen from '../screens/money/BuyCreditsScreen';
+import CreditsScreen from '../screens/money/CreditsScreen';
+import ReferralsScreen from '../screens/money/ReferralsScreen';
+import WithdrawScreen from '../screens/money/WithdrawScreen';
 import type { Screens } from './Navigator';
 import Tabs from './Tabs';
 
@@ -19,4 +23,8 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Attempts: AttemptsScreen,
   Downloads: DownloadsScreen,
   UnsentWork: UnsentWorkScreen,
+  Credits: CreditsScreen,
+  BuyCredits: BuyCreditsScreen,
+  Referrals: ReferralsScreen,
+  Withdraw: WithdrawScreen,
 };

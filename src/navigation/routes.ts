@@ -22,6 +22,11 @@ export type StackRoutes = {
   Attempts: { moduleId?: string };
   Downloads: undefined;
   UnsentWork: undefined;
+
+  Credits: undefined;
+  BuyCredits: undefined;
+  Referrals: undefined;
+  Withdraw: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -72,13 +72,17 @@ export class Replica {
     this.publish();
   }
 
-  async accept(changes: Changes, cursor?: string): Promise<void> {
+  /** Outside a sync, the cursor loses its hash of the user record, which no longer describes ours. */
+  async accept(
+    changes: Changes,
+    cursor: string | undefined = this.cursor?.replace(/\..*/, '.0'),
+  ): Promise<void> {
     const patches = patchesOf(changes);
     const rows = patches.map(
       patch => [`records/${patch.collection}/${patch.fields.id}`, patch] as const,
     );
     await this.cache.set({ ...Object.fromEntries(rows), ...(cursor && { cursor }) });
-    this.cursor = cursor ?? this.cursor;
+    this.cursor = cursor;
     this.confirmed = applyPatches(this.confirmed, patches);
     this.publish();
   }

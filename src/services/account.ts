@@ -12,12 +12,13 @@ import { Replica } from '../offline/replica';
 import { Sync } from '../offline/sync';
 import { inBackground } from '../utils/inBackground';
 import { Api } from './api';
+import { redeemUnfinished } from './credits';
 import { createQueryClient, restoreQueries } from './queryClient';
 import { Session } from './session';
 import type { Transport } from './transport';
 
 export interface AccountParts {
-  device: Pick<Device, 'storage' | 'keychain' | 'files'>;
+  device: Pick<Device, 'storage' | 'keychain' | 'files' | 'billing'>;
   clock: Clock;
   transport: Transport;
   library: Library;
@@ -100,6 +101,8 @@ export class Account {
 
   /** Picks up what a lost connection or a spell in the background left undone. */
   catchUp(): void {
+    const { billing } = this.parts.device;
+    if (billing) inBackground(redeemUnfinished(this, billing));
     inBackground(this.downloader.resumeAll());
     inBackground(
       this.queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),

@@ -4,6 +4,7 @@ import type { Module } from '../../../contract/api/modules';
 import { examName } from '../../../contract/countries';
 import { useUser } from '../../hooks/useAccount';
 import { useDownload } from '../../hooks/useDownloads';
+import { useLocked } from '../../hooks/useLocked';
 import { isComplete } from '../../offline/library';
 import Pill from '../Pill';
 import Stack from '../Stack';
@@ -12,10 +13,11 @@ export default function ModulePills({ module }: { module: Module }): ReactNode {
   const { t } = useTranslation();
   const { country } = useUser();
   const download = useDownload(module.id);
+  const locked = useLocked(module);
   return (
     <Stack row wrap gap="xs">
-      {module.creditCost === 0 ? (
-        <Pill tone="success" label={t('learning.free')} />
+      {!locked ? (
+        <Pill tone="success" label={t(module.creditCost ? 'learning.unlocked' : 'learning.free')} />
       ) : (
         <Pill tone="info" icon="lock" label={t('common.credits', { count: module.creditCost })} />
       )}

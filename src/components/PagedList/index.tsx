@@ -12,6 +12,7 @@ interface Props<Item> {
   fallback?: Item[];
   header?: ReactElement;
   empty: ReactElement;
+  onRefresh?(): Promise<unknown>;
   children(item: Item): ReactElement;
 }
 
@@ -21,13 +22,14 @@ export default function PagedList<Item extends { id: string | number }>({
   fallback,
   header,
   empty,
+  onRefresh = query.refetch,
   children,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   return (
     <FlatList
-      {...useScrollProps('md', query.refetch)}
+      {...useScrollProps('md', onRefresh)}
       data={query.data ?? fallback}
       keyExtractor={item => String(item.id)}
       renderItem={({ item }) => children(item)}

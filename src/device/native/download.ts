@@ -18,7 +18,8 @@ export async function download(request: FileRequest, path: string): Promise<File
 async function receive(request: FileRequest, path: string): Promise<FileReply> {
   const task = BlobUtil.config({ path }).fetch('GET', request.url, request.headers);
   // On Android the library would wait for ever on a line that has gone silent.
-  const cancelLater = () => setTimeout(() => void task.cancel(), SILENCE_MS);
+  const cancelLater = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => void task.cancel(), SILENCE_MS);
   let silence = cancelLater();
   try {
     const reply = await task.progress((received, total) => {

@@ -1,5 +1,5 @@
 import Engine, { type VoiceOptions } from '@mhpdev/react-native-speech';
-import { type EventSubscription, Platform } from 'react-native';
+import { Platform, type EventSubscription } from 'react-native';
 import type { Language } from '../../../contract/schooling';
 import type { Speech } from '../speech';
 
@@ -20,7 +20,7 @@ function utter(text: string, options: VoiceOptions, signal: AbortSignal): Promis
   let subscriptions: Pick<EventSubscription, 'remove'>[] = [];
   return new Promise<void>((resolve, reject) => {
     const queued = Engine.speak(text, options).catch(reject);
-    const end = () => resolve();
+    const end = (): void => resolve();
     const ifOurs = (settle: () => void) => async (event: { id: string }) => {
       if (event.id === (await queued)) settle();
     };

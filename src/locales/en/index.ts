@@ -4,5 +4,6 @@ import common from './common.json';
 import home from './home.json';
 import learning from './learning.json';
 import me from './me.json';
+import money from './money.json';
 
-export default { account, common, errors, home, learning, me };
+export default { account, common, errors, home, learning, me, money };

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasCode } from '../../../contract/errors';
+import { Failure, hasCode } from '../../../contract/errors';
 import CodeEntry from '../../components/CodeEntry';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import { showFailure } from '../../hooks/useAction';
 import { usePhone, usePreferences } from '../../hooks/usePhone';
 import type { ScreenProps } from '../../navigation/routes';
 import DormantSheet from './DormantSheet';
@@ -22,6 +23,7 @@ export default function CodeScreen({ route, navigation }: ScreenProps<'Code'>): 
       body: { ...contact, code, referralCode, startFresh, deviceName: phone.device.name },
     });
     const account = await phone.signIn(reply);
+    if (reply.referralRefusal) showFailure(new Failure(reply.referralRefusal));
     // Aids turned on to get this far are still needed afterwards.
     if (Object.values(a11y).includes(true) && reply.isNew) await account.editProfile({ a11y });
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { firstName } from '../../../contract/rules/text';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Chip from '../../components/Chip';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useAccount, useUser } from '../../hooks/useAccount';
@@ -19,6 +20,13 @@ export default function HomeScreen(): ReactNode {
   return (
     <Screen
       title={t('home.hello', { name: firstName(user.name) })}
+      actions={
+        <Chip
+          icon="coins"
+          label={t('common.credits', { count: user.creditBalance })}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      }
       onRefresh={() => account.sync.run()}
     >
       <OutboxNotice />

@@ -10,11 +10,13 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useModuleDetail } from '../../hooks/queries/useModules';
 import { useDownload } from '../../hooks/useDownloads';
+import { useLocked } from '../../hooks/useLocked';
 import { useLessonProgress } from '../../hooks/useProgress';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import DownloadPanel from './DownloadPanel';
 import ModuleContents from './ModuleContents';
+import UnlockBar from './UnlockBar';
 
 const coverStyle = { height: 124 };
 
@@ -22,7 +24,11 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
   const { t } = useTranslation();
   const { moduleId } = route.params;
   const detail = useModuleDetail(moduleId);
-  const outline = useDownload(moduleId) ?? detail.data;
+  const download = useDownload(moduleId);
+  const outline = download ?? detail.data;
+  const latest = detail.data?.module;
+  // A module downloaded while it was free stays open. Only its newer versions are locked.
+  const locked = useLocked(latest);
   const { done, next } = useLessonProgress(outline?.lessons ?? []);
 
   if (!outline)
@@ -38,12 +44,16 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
       onRefresh={detail.refetch}
       navyFooter
       footer={
-        next && (
-          <Button
-            look="success"
-            label={done ? t('common.continue') : t('common.start')}
-            onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
-          />
+        locked && latest ? (
+          <UnlockBar module={latest} />
+        ) : (
+          next && (
+            <Button
+              look="success"
+              label={done ? t('common.continue') : t('common.start')}
+              onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
+            />
+          )
         )
       }
     >
@@ -52,10 +62,10 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
         <Stack style={{ padding: space.lg }}>
           <ModulePills module={module} />
           <Text>{module.summary}</Text>
-          <DownloadPanel moduleId={moduleId} latest={detail.data?.module} />
+          {!locked && <DownloadPanel moduleId={moduleId} latest={latest} />}
         </Stack>
       </Card>
-      <ModuleContents outline={outline} />
+      <ModuleContents outline={outline} locked={locked && !download} />
     </Screen>
   );
 }

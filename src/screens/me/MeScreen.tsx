@@ -25,6 +25,16 @@ export default function MeScreen(): ReactNode {
           title={t('me.downloads.title')}
           onPress={() => navigation.navigate('Downloads')}
         />
+        <Row
+          icon="coins"
+          title={t('money.credits')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <Row
+          icon="gift"
+          title={t('money.referrals.title')}
+          onPress={() => navigation.navigate('Referrals')}
+        />
       </Rows>
       <SignOutButton />
     </Screen>
