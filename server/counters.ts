@@ -1,6 +1,10 @@
 import { eq, lt, sql } from 'drizzle-orm';
+import { Failure } from '../contract/errors';
+import { limits } from '../contract/limits';
+import { HOUR } from '../contract/time';
 import { fromNow, type Context } from './context';
 import { one } from './db/rows';
+import type { UserRow } from './db/schema/accounts';
 import { counters } from './db/schema/service';
 
 /** Counts one use, across all server processes, and gives the total in the current window. */
@@ -26,6 +30,20 @@ export async function uncountUse(ctx: Context, key: string): Promise<void> {
     .update(counters)
     .set({ uses: sql`greatest(${counters.uses} - 1, 0)` })
     .where(eq(counters.key, key));
+}
+
+/** Runs a look-up by a guessable code. Its failures are limited across the whole family. */
+export async function limitGuesses<T>(
+  ctx: Context,
+  user: UserRow,
+  guess: () => Promise<T>,
+): Promise<T> {
+  const key = `guesses:${user.holderId ?? user.id}`;
+  if ((await countUse(ctx, key, HOUR)) > limits.wrongGuessesPerHour)
+    throw new Failure('too_many_guesses');
+  const found = await guess();
+  await uncountUse(ctx, key);
+  return found;
 }
 
 export async function dropExpiredCounters(ctx: Context): Promise<void> {

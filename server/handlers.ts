@@ -3,8 +3,11 @@ import type { routes } from '../contract/api';
 import { accountHandlers } from './accounts/routes';
 import { creditHandlers } from './credits/routes';
 import { earningHandlers } from './earnings/routes';
+import { fileHandlers } from './files/routes';
 import type { Handlers } from './http/handlers';
 import { moduleHandlers } from './modules/routes';
+import { schoolPlatformHandlers } from './schools/platformRoutes';
+import { schoolHandlers } from './schools/routes';
 import { synchronise } from './sync/synchronise';
 
 export const handlers: Handlers<typeof routes> = {
@@ -22,4 +25,7 @@ export const handlers: Handlers<typeof routes> = {
   ...moduleHandlers,
   ...creditHandlers,
   ...earningHandlers,
+  ...fileHandlers,
+  ...schoolHandlers,
+  ...schoolPlatformHandlers,
 };

@@ -6,6 +6,7 @@ import { dropExpiredCounters } from './counters';
 import { finishPurchases, reclaimRefunds } from './credits/purchases';
 import { jobRuns } from './db/schema/service';
 import { advancePayouts } from './earnings/payouts';
+import { removeDiscardedFiles } from './files/storage';
 
 interface Job {
   everyMs: number;
@@ -17,6 +18,7 @@ export const jobs: Record<string, Job> = {
   payouts: { everyMs: 10 * SECOND, run: advancePayouts },
   purchases: { everyMs: MINUTE, run: finishPurchases },
   storeRefunds: { everyMs: HOUR, run: reclaimRefunds },
+  files: { everyMs: MINUTE, run: removeDiscardedFiles },
   codes: { everyMs: HOUR, run: dropOldCodes },
   counters: { everyMs: HOUR, run: dropExpiredCounters },
 };

@@ -24,6 +24,8 @@ const schema = z.object({
   SMS_EXTRA_COUNTRIES: list.pipe(z.array(countryCode)),
   SMS_DAILY_BUDGET: count.default(5000),
 
+  FILES_DIRECTORY: z.string().optional(),
+
   REFERRAL_REWARD_XOF: count.default(250),
   REFERRAL_REWARD_XAF: count.default(250),
   REFERRAL_REWARD_GNF: count.default(3500),

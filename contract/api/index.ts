@@ -2,8 +2,11 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
+import { fileRoutes } from './files';
 import { moduleRoutes } from './modules';
 import type { Sent } from './route';
+import { schoolRoutes } from './school';
+import { schoolPlatformRoutes } from './schoolPlatform';
 import { serviceRoutes } from './service';
 import { syncRoutes } from './sync';
 
@@ -14,6 +17,9 @@ export const routes = {
   ...syncRoutes,
   ...creditRoutes,
   ...earningRoutes,
+  ...fileRoutes,
+  ...schoolRoutes,
+  ...schoolPlatformRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -4,10 +4,12 @@ import type { z } from 'zod';
 export interface Route {
   summary: string;
   /** Who may call. A route that doesn't say needs a signed-in user. */
-  access?: 'public';
+  access?: 'public' | 'school';
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** A multipart body. */
+  form?: z.ZodObject;
   reply: z.ZodType;
   /** The reply's media type, where it isn't JSON. */
   produces?: string;
@@ -19,4 +21,4 @@ export type Routes = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${s
 type Part = 'params' | 'query' | 'body';
 
 export type Sent<R> = { [P in Part & keyof R]: z.input<R[P]> };
-export type Received<R> = { [P in Part & keyof R]: z.output<R[P]> };
+export type Received<R> = { [P in (Part | 'form') & keyof R]: z.output<R[P]> };

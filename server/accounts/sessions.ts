@@ -78,13 +78,17 @@ const sessionWithUser = prepared(db =>
     .prepare('session_with_user'),
 );
 
+export async function readSession(ctx: Context, id: string | undefined): Promise<SignedIn> {
+  const [signedIn] = id ? await sessionWithUser(ctx.db).execute({ id }) : [];
+  if (!signedIn || signedIn.user.suspendedAt || signedIn.user.deletionRequestedAt)
+    throw new Failure('unauthorized');
+  return signedIn;
+}
+
 /** Reads the session on every request, so that signing out takes effect at once. */
 export async function authenticate(ctx: Context, accessToken: string): Promise<SignedIn> {
   const claims = await readToken(ctx, 'access', accessToken);
-  const [signedIn] = claims ? await sessionWithUser(ctx.db).execute({ id: claims.sid }) : [];
-  if (!signedIn || signedIn.user.suspendedAt || signedIn.user.deletionRequestedAt)
-    throw new Failure('unauthorized');
-
+  const signedIn = await readSession(ctx, claims?.sid);
   const { user, session } = signedIn;
   if (session.seenAt < fromNow(ctx, -12 * HOUR)) {
     await ctx.db.update(sessions).set({ seenAt: ctx.now() }).where(eq(sessions.id, session.id));

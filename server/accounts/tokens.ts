@@ -4,6 +4,7 @@ import { remember, type Context } from '../context';
 interface Claims {
   access: { sid: string };
   refresh: { sid: string; generation: number };
+  file: { sid: string; fileId: string };
   staff: { staffId: string; generation: number };
 }
 

@@ -36,6 +36,8 @@ export interface Deed {
   detail?: string;
   /** Where to go next, if not back to the form's page. */
   next?: string;
+  /** Shown once beside the form, and stored nowhere. */
+  notice?: string;
 }
 
 export async function audit(
@@ -53,7 +55,7 @@ export async function audit(
 export function action<Fields extends z.ZodRawShape>(
   name: string,
   fields: Fields,
-  perform: (tx: Context, form: z.output<z.ZodObject<Fields>>, me: StaffRow) => Promise<Deed>,
+  perform: (tx: Context, form: z.output<z.ZodObject<Fields>>, visit: Visit['var']) => Promise<Deed>,
 ): Handler<ConsoleEnv> {
   return async visit => {
     const { ctx, me } = visit.var;
@@ -61,11 +63,12 @@ export function action<Fields extends z.ZodRawShape>(
       ...(await visit.req.parseBody()),
       ...visit.req.param(),
     });
-    const { next } = await inTransaction(ctx, async tx => {
-      const deed = await perform(tx, form, me);
+    const { next, notice } = await inTransaction(ctx, async tx => {
+      const deed = await perform(tx, form, visit.var);
       await audit(tx, me.id, name, deed);
       return deed;
     });
+    if (notice) return visit.text(notice);
     return visit.redirect(
       next ?? /\/console\/.*/.exec(visit.req.header('referer') ?? '')?.[0] ?? '/console',
       303,

@@ -6,12 +6,13 @@ import { consoleStyles } from './assets/styles';
 import type { ConsoleEnv, Desk } from './desk';
 import { auditDesk } from './desks/audit';
 import { payoutDesk } from './desks/payouts';
+import { schoolDesk } from './desks/schools';
 import { staffDesk } from './desks/staff';
 import { userDesk } from './desks/users';
 import { signInPages, staffFromCookies } from './signIn';
 import { createSite } from './site';
 
-const desks: Desk[] = [payoutDesk, userDesk, staffDesk, auditDesk];
+const desks: Desk[] = [payoutDesk, userDesk, schoolDesk, staffDesk, auditDesk];
 
 export function createConsole(ctx: Context): Hono<ConsoleEnv> {
   const site = createSite(ctx)

@@ -6,8 +6,8 @@ import { secureHeaders } from 'hono/secure-headers';
 import { Failure } from '../../contract/errors';
 import { languages, type Language } from '../../contract/schooling';
 import type { Context } from '../context';
+import { limitBody } from '../http/bodies';
 import { asFailure, statusOf, wordingOf } from '../http/errors';
-import { limitBody } from '../http/mount';
 import type { ConsoleEnv } from './desk';
 import { show } from './ui/layout';
 

@@ -1,3 +1,4 @@
+import { eq, type SQL } from 'drizzle-orm';
 import { Failure, type ErrorCode } from '../../contract/errors';
 import { underlyingError } from '../log';
 import type { Db } from './connect';
@@ -6,6 +7,13 @@ import type { Db } from './connect';
 export function one<Row>([row]: Row[]): Row {
   if (!row) throw new Failure('not_found');
   return row;
+}
+
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+/** The condition of a filter that may be left out. */
+export function eqIfGiven(column: PgColumn, value: string | undefined): SQL | undefined {
+  return value === undefined ? undefined : eq(column, value);
 }
 
 /** For `catch`: turns the breach of a unique constraint into a refusal. */

@@ -1,4 +1,5 @@
 import type { Settings } from '../settings';
+import { directoryStore, type FileStore } from './fileStore';
 import { smtpMail, type Mail } from './mail';
 import type { Payouts } from './payouts';
 import { kannelSms, type Sms } from './sms';
@@ -10,6 +11,7 @@ export interface Gateways {
   sms?: Sms;
   stores: { google?: Store; apple?: Store };
   payouts?: Payouts;
+  files?: FileStore;
 }
 
 export function realGateways(settings: Settings): Gateways {
@@ -18,5 +20,6 @@ export function realGateways(settings: Settings): Gateways {
     mail: SMTP_URL ? smtpMail(SMTP_URL, settings.OPERATOR_EMAIL) : undefined,
     sms: KANNEL_URL ? kannelSms(KANNEL_URL) : undefined,
     stores: {},
+    files: settings.FILES_DIRECTORY ? directoryStore(settings.FILES_DIRECTORY) : undefined,
   };
 }

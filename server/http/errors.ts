@@ -50,6 +50,10 @@ export function errorReply(failure: Failure): ErrorReply {
   };
 }
 
+export function firstProblem({ issues: [issue] }: z.ZodError): string {
+  return `${issue?.path.join('.') || 'body'}: ${en[issue?.message as ErrorCode] ?? issue?.message}`;
+}
+
 /** Validates input, failing with the schema's own error code or else naming the field. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
@@ -57,7 +61,7 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const { message, path } = result.error.issues[0] ?? { message: '', path: [] };
+  const message = result.error.issues[0]?.message ?? '';
   if (Object.hasOwn(en, message)) throw new Failure(message as ErrorCode);
-  throw new Failure('invalid_request', { reason: `${path.join('.') || 'body'}: ${message}` });
+  throw new Failure('invalid_request', { reason: firstProblem(result.error) });
 }

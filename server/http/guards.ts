@@ -4,6 +4,7 @@ import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import { authenticate } from '../accounts/sessions';
 import type { Context } from '../context';
+import { schoolWithKey } from '../schools/schools';
 import type { Http } from './request';
 
 export type Guards = Record<NonNullable<Route['access']> | 'user', (http: Http) => Promise<object>>;
@@ -18,6 +19,11 @@ export function createGuards(ctx: Context): Guards {
 
   return {
     public: async () => ({}),
+    async school(http) {
+      const school = await schoolWithKey(ctx, bearerOf(http));
+      await pace(school.id);
+      return { school };
+    },
     async user(http) {
       const signedIn = await authenticate(ctx, bearerOf(http));
       await pace(signedIn.user.id);

@@ -20,13 +20,16 @@ function parameters(place: 'path' | 'query', fields?: z.ZodObject): object[] {
 
 function operation(route: Route): object {
   const json = 'application/json';
+  const sent = route.form ?? route.body;
   return {
     summary: route.summary,
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
-    requestBody: route.body && {
+    requestBody: sent && {
       required: true,
-      content: { [json]: { schema: jsonSchema(route.body, 'input') } },
+      content: {
+        [route.form ? 'multipart/form-data' : json]: { schema: jsonSchema(sent, 'input') },
+      },
     },
     responses: {
       200: {

@@ -15,18 +15,19 @@ interface Numbering<Row> {
   by: PgColumn;
   numberOf(row: Row): number;
   cursor?: number;
+  size?: number;
 }
 
 export async function newestFirst<Query extends PgSelect>(
   query: Query,
-  { where, by, numberOf, cursor }: Numbering<Awaited<Query>[number]>,
+  { where, by, numberOf, cursor, size = SHORT_PAGE }: Numbering<Awaited<Query>[number]>,
 ): Promise<Page<Awaited<Query>[number]>> {
   const older = cursor === undefined ? undefined : sql`${by} < ${cursor}::bigint`;
   const rows = await query
     .where(and(where, older))
     .orderBy(desc(by))
-    .limit(SHORT_PAGE + 1);
-  return pageOf(rows, SHORT_PAGE, numberOf);
+    .limit(size + 1);
+  return pageOf(rows, size, numberOf);
 }
 
 /** `rows` holds at least one more than `size` when there is another page. */

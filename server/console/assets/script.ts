@@ -8,8 +8,10 @@ addEventListener('submit', async event => {
   button.disabled = true;
   const request = { method: 'POST', body: new URLSearchParams(new FormData(form)), headers: { accept: 'text/plain' } };
   const reply = await fetch(form.action, request).catch(() => undefined);
-  if (reply?.ok) return location.assign(reply.url);
-  form.querySelector('[role=alert]').textContent = reply ? await reply.text() : document.body.dataset.offline;
+  if (reply?.redirected) return location.assign(reply.url);
+  const notice = form.querySelector('[role=alert]');
+  notice.classList.toggle('success', !!reply?.ok);
+  notice.textContent = reply ? await reply.text() : document.body.dataset.offline;
   button.disabled = false;
 });
 `;

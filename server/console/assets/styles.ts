@@ -34,7 +34,7 @@ button { border: 0; background: #f6b432; font-weight: 700; cursor: pointer }
 button:disabled { opacity: .5 }
 button.quiet { background: #f0f0f0 }
 .badge { display: inline-block; margin: 2px 4px 2px 0; padding: 2px 10px; border-radius: 12px; background: #f0f0f0; font-size: 13px; font-weight: 600 }
-.badge.success { background: #e8f5e9; color: #256b29 }
+.badge.success, [role=alert].success { background: #e8f5e9; color: #256b29 }
 .badge.warning { background: #fff3e0; color: #7a4a00 }
 .badge.danger, button.danger, [role=alert] { background: #ffebee; color: #b71c1c }
 [role=alert] { padding: 10px 12px; border-radius: 8px }

@@ -88,16 +88,20 @@ const pages = new Hono<ConsoleEnv>()
   )
   .post(
     '/:id',
-    action('staff.change', { id: uuid, role: role.or(z.literal('none')) }, async (tx, form, me) => {
-      // Nobody changes their own access, so an admin always remains.
-      if (form.id === me.id) throw new Failure('forbidden');
-      const member = await changeStaff(
-        tx,
-        form.id,
-        form.role === 'none' ? { active: false } : { active: true, role: form.role },
-      );
-      return { detail: `${member.email}: ${form.role}` };
-    }),
+    action(
+      'staff.change',
+      { id: uuid, role: role.or(z.literal('none')) },
+      async (tx, form, { me }) => {
+        // Nobody changes their own access, so an admin always remains.
+        if (form.id === me.id) throw new Failure('forbidden');
+        const member = await changeStaff(
+          tx,
+          form.id,
+          form.role === 'none' ? { active: false } : { active: true, role: form.role },
+        );
+        return { detail: `${member.email}: ${form.role}` };
+      },
+    ),
   );
 
 export const staffDesk: Desk = {

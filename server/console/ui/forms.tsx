@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { countries } from '../../../contract/countries';
+import type { Language } from '../../../contract/schooling';
 
 interface FormProps {
   action: string;
@@ -51,6 +53,10 @@ export function TextArea({ label, name, value }: ChoiceProps): JSX.Element {
       </textarea>
     </label>
   );
+}
+
+export function countryOptions(language: Language): [string, string][] {
+  return countries.map(({ code, name }) => [code, name[language]]);
 }
 
 export function Select({

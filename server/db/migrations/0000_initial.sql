@@ -22,6 +22,7 @@ CREATE TABLE "users" (
 	"phone" text,
 	"email" text,
 	"former_phone" text,
+	"holder_id" uuid,
 	"role" text,
 	"name" text DEFAULT '' NOT NULL,
 	"country" text,
@@ -132,6 +133,26 @@ CREATE TABLE "withdrawals" (
 	CONSTRAINT "amount_is_positive" CHECK ("withdrawals"."amount" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"vae_item_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"school_id" uuid,
+	"student_number" text,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"digest" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"discard_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -187,6 +208,86 @@ CREATE TABLE "packs" (
 	CONSTRAINT "packs_module_id_version_pk" PRIMARY KEY("module_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "attendance" (
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"date" date NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "attendance_school_id_student_number_date_pk" PRIMARY KEY("school_id","student_number","date")
+);
+--> statement-breakpoint
+CREATE TABLE "parent_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "parent_links_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"parent_id" uuid,
+	"status" text NOT NULL,
+	"code_hash" text NOT NULL,
+	CONSTRAINT "parent_links_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "report_cards" (
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"year" text NOT NULL,
+	"term" text NOT NULL,
+	"subjects" jsonb NOT NULL,
+	"average" double precision,
+	"scale" double precision NOT NULL,
+	"rank" integer,
+	"class_size" integer,
+	"remark" text,
+	"file_key" uuid,
+	CONSTRAINT "report_cards_school_id_student_number_year_term_pk" PRIMARY KEY("school_id","student_number","year","term")
+);
+--> statement-breakpoint
+CREATE TABLE "school_documents" (
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"reference" text NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"file_key" uuid NOT NULL,
+	CONSTRAINT "school_documents_school_id_student_number_reference_pk" PRIMARY KEY("school_id","student_number","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "school_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "school_links_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"claim_code" text NOT NULL,
+	"rejection_reason" text,
+	"linked_at" timestamp (3) with time zone,
+	CONSTRAINT "one_link_per_school" UNIQUE("user_id","school_id")
+);
+--> statement-breakpoint
+CREATE TABLE "schools" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "schools_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"country" text NOT NULL,
+	"key_hash" text NOT NULL,
+	CONSTRAINT "schools_code_unique" UNIQUE("code"),
+	CONSTRAINT "schools_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "student_cards" (
+	"school_id" uuid NOT NULL,
+	"student_number" text NOT NULL,
+	"name" text NOT NULL,
+	"class_name" text NOT NULL,
+	"valid_until" date NOT NULL,
+	"file_key" uuid,
+	CONSTRAINT "student_cards_school_id_student_number_pk" PRIMARY KEY("school_id","student_number")
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"uses" integer NOT NULL,
@@ -229,15 +330,28 @@ ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "used_contacts" ADD CONSTRAINT "used_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_id_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marking_keys" ADD CONSTRAINT "marking_keys_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packs" ADD CONSTRAINT "packs_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "school_documents" ADD CONSTRAINT "school_documents_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "school_links" ADD CONSTRAINT "school_links_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "school_links" ADD CONSTRAINT "school_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "student_cards" ADD CONSTRAINT "student_cards_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_destination_hash_index" ON "sign_in_codes" USING btree ("destination_hash");--> statement-breakpoint
+CREATE INDEX "users_holder_id_index" ON "users" USING btree ("holder_id") WHERE "users"."holder_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone") WHERE "users"."former_phone" is not null;--> statement-breakpoint
 CREATE INDEX "credit_txns_user_id_id_index" ON "credit_txns" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "purchases_store_index" ON "purchases" USING btree ("store") WHERE "purchases"."finished_at" is null;--> statement-breakpoint
@@ -248,6 +362,14 @@ CREATE INDEX "used_contacts_user_id_index" ON "used_contacts" USING btree ("user
 CREATE INDEX "withdrawals_user_id_number_index" ON "withdrawals" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "withdrawals_msisdn_index" ON "withdrawals" USING btree ("msisdn");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_withdrawal" ON "withdrawals" USING btree ("user_id") WHERE status in ('requested', 'processing');--> statement-breakpoint
+CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "files_school_id_student_number_index" ON "files" USING btree ("school_id","student_number");--> statement-breakpoint
+CREATE INDEX "files_discard_at_index" ON "files" USING btree ("discard_at") WHERE "files"."discard_at" is not null;--> statement-breakpoint
 CREATE INDEX "attempts_user_id_seq_index" ON "attempts" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "parent_links_school_id_student_number_index" ON "parent_links" USING btree ("school_id","student_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_account_per_student" ON "school_links" USING btree ("school_id","student_number") WHERE status = 'linked';--> statement-breakpoint
+CREATE INDEX "school_links_school_id_number_index" ON "school_links" USING btree ("school_id","number");--> statement-breakpoint
 CREATE INDEX "audit_entries_user_id_index" ON "audit_entries" USING btree ("user_id");

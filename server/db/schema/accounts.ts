@@ -13,6 +13,8 @@ export const users = pgTable(
     email: text().unique(),
     /** A number that went to a fresh account, by which support can still find this one. */
     formerPhone: text(),
+    /** Set on a family profile: the account that added it. */
+    holderId: uuid(),
     role: text({ enum: roles }),
     name: text().notNull().default(''),
     country: text(),
@@ -40,6 +42,7 @@ export const users = pgTable(
   },
   table => [
     check('credits_not_negative', sql`${table.creditBalance} >= 0`),
+    index().on(table.holderId).where(isNotNull(table.holderId)),
     check('earnings_not_negative', sql`${table.earnings} >= 0`),
     index().on(table.formerPhone).where(isNotNull(table.formerPhone)),
   ],
