@@ -4,6 +4,7 @@ import type { Context } from '../../server/context';
 import { parseInput } from '../../server/http/errors';
 import type { HttpEnv } from '../../server/http/request';
 import { grant, grantRequest } from './grant';
+import { createDevPage } from './page';
 import type { StandIns } from './standIns';
 
 /** The real app, with the routes that let a developer play the outside world. */
@@ -14,5 +15,6 @@ export function createDevApp(ctx: Context, standIns: StandIns): Hono<HttpEnv> {
     await grant(ctx, parseInput(grantRequest, await http.req.json()));
     return http.json({});
   });
+  app.route('/dev', createDevPage(ctx, standIns));
   return app;
 }

@@ -2,8 +2,11 @@ import { createServer } from 'vite';
 import { exitWithCause } from '../../server/command';
 import { loadContent } from '../../server/content/load';
 import { openDatabase } from '../../server/db/connect';
+import { directoryStore } from '../../server/gateways/fileStore';
 import { createLog } from '../../server/log';
 import { serveUntilStopped } from '../../server/process';
+import { seedDemo } from './demo';
+import { testLogins } from './demo/people';
 import { createDevApp } from './devApp';
 import { ensureDevDatabase } from './localDatabase';
 import { previewConfig } from './preview';
@@ -18,16 +21,17 @@ async function main(): Promise<void> {
   await loadContent(database.db, 'content');
 
   const standIns = new StandIns(({ to, text }) => console.log(`To ${to}: ${text}`));
-  const { port } = await serveUntilStopped({
+  const { ctx, port } = await serveUntilStopped({
     settings,
     log,
     database,
-    gateways: standIns.gateways,
+    gateways: { ...standIns.gateways, files: directoryStore('.data/files') },
     now: () => new Date(),
     createApp: ctx => createDevApp(ctx, standIns),
   });
 
   const serverUrl = `http://${settings.HOST.replace('0.0.0.0', '127.0.0.1')}:${port}`;
+  await seedDemo(ctx, serverUrl);
   const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
   await (await createServer(previewConfig(serverUrl, previewPort))).listen();
 
@@ -35,6 +39,11 @@ async function main(): Promise<void> {
 Lonsira is running.
   App      http://127.0.0.1:${previewPort}
   API      ${serverUrl}
+  Console  ${serverUrl}/console
+  Dev      ${serverUrl}/dev
+
+Sign in with any mobile number, or a test login. Codes show here, on /dev and over the app.
+${testLogins.map(([who, contact]) => `  ${who.padEnd(8)} ${contact}`).join('\n')}
 `);
 }
 

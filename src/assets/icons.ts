@@ -1,9 +1,16 @@
 // One import each: Lucide's index would add every icon, 1.6 MB, to the app.
+export { default as arrowDownRight } from 'lucide-react-native/icons/arrow-down-right';
 export { default as arrowLeft } from 'lucide-react-native/icons/arrow-left';
+export { default as arrowRight } from 'lucide-react-native/icons/arrow-right';
+export { default as arrowUpRight } from 'lucide-react-native/icons/arrow-up-right';
 export { default as atom } from 'lucide-react-native/icons/atom';
+export { default as award } from 'lucide-react-native/icons/award';
 export { default as backpack } from 'lucide-react-native/icons/backpack';
 export { default as bookOpen } from 'lucide-react-native/icons/book-open';
 export { default as bookmarkCheck } from 'lucide-react-native/icons/bookmark-check';
+export { default as calendarCheck } from 'lucide-react-native/icons/calendar-check';
+export { default as calendarX } from 'lucide-react-native/icons/calendar-x';
+export { default as camera } from 'lucide-react-native/icons/camera';
 export { default as chartLine } from 'lucide-react-native/icons/chart-line';
 export { default as check } from 'lucide-react-native/icons/check';
 export { default as chevronDown } from 'lucide-react-native/icons/chevron-down';
@@ -12,14 +19,19 @@ export { default as chevronRight } from 'lucide-react-native/icons/chevron-right
 export { default as circleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as circleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as circleX } from 'lucide-react-native/icons/circle-x';
+export { default as clipboardList } from 'lucide-react-native/icons/clipboard-list';
+export { default as clock } from 'lucide-react-native/icons/clock';
 export { default as cloudUpload } from 'lucide-react-native/icons/cloud-upload';
 export { default as coins } from 'lucide-react-native/icons/coins';
 export { default as download } from 'lucide-react-native/icons/download';
 export { default as earth } from 'lucide-react-native/icons/earth';
 export { default as feather } from 'lucide-react-native/icons/feather';
+export { default as fileText } from 'lucide-react-native/icons/file-text';
 export { default as gift } from 'lucide-react-native/icons/gift';
 export { default as graduationCap } from 'lucide-react-native/icons/graduation-cap';
 export { default as history } from 'lucide-react-native/icons/history';
+export { default as idCard } from 'lucide-react-native/icons/id-card';
+export { default as image } from 'lucide-react-native/icons/image';
 export { default as info } from 'lucide-react-native/icons/info';
 export { default as languages } from 'lucide-react-native/icons/languages';
 export { default as leaf } from 'lucide-react-native/icons/leaf';
@@ -37,6 +49,7 @@ export { default as personStanding } from 'lucide-react-native/icons/person-stan
 export { default as plus } from 'lucide-react-native/icons/plus';
 export { default as radical } from 'lucide-react-native/icons/radical';
 export { default as rotateCcw } from 'lucide-react-native/icons/rotate-ccw';
+export { default as school } from 'lucide-react-native/icons/school';
 export { default as search } from 'lucide-react-native/icons/search';
 export { default as searchX } from 'lucide-react-native/icons/search-x';
 export { default as share2 } from 'lucide-react-native/icons/share-2';

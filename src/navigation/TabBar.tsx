@@ -10,6 +10,8 @@ import type { TabRoutes } from './routes';
 
 const icons: Record<keyof TabRoutes, IconName> = {
   Learn: 'bookOpen',
+  School: 'idCard',
+  Children: 'users',
   Me: 'user',
 };
 

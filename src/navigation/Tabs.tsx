@@ -1,16 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useUser } from '../hooks/useAccount';
 import HomeScreen from '../screens/home/HomeScreen';
 import MeScreen from '../screens/me/MeScreen';
+import ChildrenScreen from '../screens/school/ChildrenScreen';
+import StudentAreaScreen from '../screens/school/StudentAreaScreen';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export default function Tabs(): ReactNode {
+  const isParent = useUser().role === 'parent';
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {isParent && <Tab.Screen name="Children" component={ChildrenScreen} />}
       <Tab.Screen name="Learn" component={HomeScreen} />
+      {!isParent && <Tab.Screen name="School" component={StudentAreaScreen} />}
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

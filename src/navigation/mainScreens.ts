@@ -10,6 +10,14 @@ import BuyCreditsScreen from '../screens/money/BuyCreditsScreen';
 import CreditsScreen from '../screens/money/CreditsScreen';
 import ReferralsScreen from '../screens/money/ReferralsScreen';
 import WithdrawScreen from '../screens/money/WithdrawScreen';
+import AddChildScreen from '../screens/school/AddChildScreen';
+import ChildReportCardScreen from '../screens/school/ChildReportCardScreen';
+import ChildScreen from '../screens/school/ChildScreen';
+import FileScreen from '../screens/school/FileScreen';
+import IdCardScreen from '../screens/school/IdCardScreen';
+import LinkSchoolScreen from '../screens/school/LinkSchoolScreen';
+import ParentsScreen from '../screens/school/ParentsScreen';
+import ReportCardScreen from '../screens/school/ReportCardScreen';
 import type { Screens } from './Navigator';
 import Tabs from './Tabs';
 
@@ -27,4 +35,12 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   BuyCredits: BuyCreditsScreen,
   Referrals: ReferralsScreen,
   Withdraw: WithdrawScreen,
+  LinkSchool: LinkSchoolScreen,
+  ReportCard: ReportCardScreen,
+  IdCard: IdCardScreen,
+  Parents: ParentsScreen,
+  AddChild: AddChildScreen,
+  Child: ChildScreen,
+  ChildReportCard: ChildReportCardScreen,
+  File: FileScreen,
 };

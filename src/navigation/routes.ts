@@ -5,6 +5,8 @@ import type { ProfileDraft } from '../utils/schooling';
 
 export type TabRoutes = {
   Learn: undefined;
+  School: undefined;
+  Children: undefined;
   Me: undefined;
 };
 
@@ -27,6 +29,15 @@ export type StackRoutes = {
   BuyCredits: undefined;
   Referrals: undefined;
   Withdraw: undefined;
+
+  LinkSchool: { schoolCode: string; studentNumber: string } | undefined;
+  ReportCard: { linkId: string; year: string; term: string };
+  IdCard: { linkId: string };
+  Parents: { linkId: string };
+  AddChild: undefined;
+  Child: { childId: string };
+  ChildReportCard: { childId: string; year: string; term: string };
+  File: { fileKey: string; title: string; mime: string; keep: boolean };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

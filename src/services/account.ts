@@ -42,6 +42,8 @@ export class Account {
   readonly drafts: LocalStore;
   /** Where the user's private files go. */
   readonly folder: string;
+  /** For files that may stay only while they are on screen. */
+  readonly passingFolder: string;
   private readonly store: LocalStore;
 
   constructor(
@@ -52,6 +54,7 @@ export class Account {
     this.clock = clock;
     this.library = library;
     this.folder = `${FORMAT}/users/${id}`;
+    this.passingFolder = `${this.folder}/passing`;
     this.store = new LocalStore(device.storage).within(`users/${id}`);
     this.cache = this.store.within('cache');
     this.drafts = this.store.within('drafts');
@@ -70,6 +73,7 @@ export class Account {
   }
 
   async load(): Promise<void> {
+    inBackground(this.parts.device.files.remove(this.passingFolder));
     await Promise.all([
       this.replica.load(),
       restoreQueries(this.queries, this.cache.within('queries')),

@@ -1,7 +1,9 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { Input, Reply, RouteName } from '../../contract/api';
 import { Failure, hasCode } from '../../contract/errors';
+import { limits } from '../../contract/limits';
 import type { Files } from '../device/files';
+import type { PickedFile } from '../device/pickers';
 import type { Session } from './session';
 import { bodyOf, exchange, requireOurs, type Answered, type Transport } from './transport';
 
@@ -9,6 +11,12 @@ interface AnyInput {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
+}
+
+interface Upload {
+  file: PickedFile;
+  fields: Record<string, string>;
+  onProgress(fraction: number): void;
 }
 
 /** Calls the server's routes by their declared names, as one user or as nobody. */
@@ -35,6 +43,25 @@ export class Api {
         ? held
         : { ...(bodyOf(reply) as object), etag: reply.headers.etag as string }
     ) as Reply<Name>;
+  }
+
+  async upload<Name extends RouteName>(
+    name: Name,
+    input: Input<Name>,
+    { file, fields, onProgress }: Upload,
+  ): Promise<Reply<Name>> {
+    if (file.sizeBytes > limits.uploadBytes)
+      throw new Failure('file_too_large', { name: file.name });
+    const data = new FormData();
+    Object.entries(fields).forEach(([field, value]) => data.append(field, value));
+    file.appendTo(data, 'file');
+    const reply = await this.send(name, input, {
+      data,
+      // Android's HTTP client needs the type named, and adds the boundary itself.
+      headers: { 'content-type': 'multipart/form-data' },
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    return bodyOf(reply) as Reply<Name>;
   }
 
   /** A file appears at `path` only once all of it has come from our server. */

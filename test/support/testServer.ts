@@ -1,6 +1,10 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createDevApp } from '../../dev/server/devApp';
 import { devSettings } from '../../dev/server/settings';
 import { StandIns } from '../../dev/server/standIns';
+import { directoryStore } from '../../server/gateways/fileStore';
 import { jobs } from '../../server/jobs';
 import { createLog } from '../../server/log';
 import { startServer } from '../../server/start';
@@ -20,10 +24,15 @@ export class TestServer {
 
   async start({ template, settings, gateways } = {}) {
     this.database = await scratchDatabase(template);
+    this.filesDirectory = await mkdtemp(join(tmpdir(), 'lonsira-files-'));
     this.parts = {
       database: this.database,
       settings: devSettings({ DATABASE_URL: this.database.url, PORT: '0', ...settings }),
-      gateways: { ...this.standIns.gateways, ...gateways },
+      gateways: {
+        ...this.standIns.gateways,
+        files: directoryStore(this.filesDirectory),
+        ...gateways,
+      },
       now: () => new Date(Date.now() + this.clockOffset),
       log: createLog('info', { write: line => this.record(line) }),
       createApp: ctx => createDevApp(ctx, this.standIns),
@@ -38,6 +47,7 @@ export class TestServer {
   async stop() {
     await this.running.stop();
     await this.database.drop();
+    await rm(this.filesDirectory, { recursive: true });
   }
 
   record(line) {

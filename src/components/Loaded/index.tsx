@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
+import type { Loading } from '../../hooks/queries/loading';
 import FailureState from '../FailureState';
 import Skeleton from '../Skeleton';
-
-export interface Loading<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch(): Promise<unknown>;
-}
 
 interface Props<Data> {
   query: Loading<Data>;

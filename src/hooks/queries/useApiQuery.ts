@@ -1,9 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { Input, Reply, RouteName } from '../../../contract/api';
 import { useAccount } from '../useAccount';
 
@@ -13,7 +15,6 @@ interface Options {
   enabled?: boolean;
   staleTime?: number;
   gcTime?: number;
-  refetchInterval?: number | false;
 }
 
 function queryOptions({ keep, ...options }: Options): object {
@@ -79,4 +80,13 @@ export function useLocalQuery<Data>(
   read: () => Promise<Data>,
 ): UseQueryResult<Data> {
   return useQuery({ queryKey: ['local', ...key], queryFn: read, staleTime: Infinity, gcTime: 0 });
+}
+
+/** Asks again whenever the screen comes into view. */
+export function useRefetchOnFocus<Query extends Pick<UseQueryResult, 'refetch'>>(
+  query: Query,
+): Query {
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return query;
 }

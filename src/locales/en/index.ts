@@ -1,9 +1,11 @@
 import errors from '../../../contract/errors/en.json';
 import account from './account.json';
 import common from './common.json';
+import files from './files.json';
 import home from './home.json';
 import learning from './learning.json';
 import me from './me.json';
 import money from './money.json';
+import school from './school.json';
 
-export default { account, common, errors, home, learning, me, money };
+export default { account, common, errors, files, home, learning, me, money, school };
