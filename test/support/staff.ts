@@ -62,6 +62,17 @@ export class Staff {
     return reply;
   }
 
+  /** Like `post`, but first opens the form's page and takes the hidden fields that it has now. */
+  async fillIn(page, path, typed) {
+    const { text } = await this.get(page);
+    const form = text.split(`action="/console${path}"`)[1]?.split('</form>')[0] ?? '';
+    const hidden = [...form.matchAll(/type="hidden" name="(\w+)" value="(.*?)"/g)];
+    return this.post(path, {
+      ...Object.fromEntries(hidden.map(match => match.slice(1))),
+      ...typed,
+    });
+  }
+
   /** Signs in on a new Chromium page, then opens `path`. The page closes with the browser. */
   async openPage(browser, path = '', options = {}) {
     const page = await browser.newPage({ locale: 'en-GB', ...options });
