@@ -178,6 +178,10 @@ export function findCountry(code: string | null | undefined): Country | undefine
   return countries.find(country => country.code === code);
 }
 
+export function timeZoneOf(code: string | null): string {
+  return findCountry(code)?.timeZone ?? 'UTC';
+}
+
 // Most of these ladders have 13 years, so grade 1 covers the first two.
 const usualGradeNames = 'CP CE1 CE2 CM1 CM2 6e 5e 4e 3e Seconde Première Terminale'.split(' ');
 const usualExamNames: Record<Exam, string> = { CEP: 'CEP', BEPC: 'BEPC', BAC: 'Bac' };

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { Failure, type ErrorCode } from '../contract/errors';
 import type { Db } from './db/connect';
 import type { Gateways } from './gateways';
+import type { Live } from './live';
 import type { Settings } from './settings';
 
 /** What every service is given. */
@@ -11,14 +12,30 @@ export interface Context {
   now(): Date;
   settings: Settings;
   gateways: Gateways;
+  live: Live;
   log: Logger;
+  /** Inside a transaction: what to do once it has committed. */
+  onCommit?: (() => void)[];
   /** Holds only what can never change, so processes can't disagree. */
   unchanging: LRUCache<string, object>;
 }
 
 /** Services called with the inner context commit or fail together. */
-export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  return ctx.db.transaction(db => work({ ...ctx, db }));
+export async function inTransaction<T>(
+  ctx: Context,
+  work: (tx: Context) => Promise<T>,
+): Promise<T> {
+  if (ctx.onCommit) return work(ctx);
+  const onCommit: (() => void)[] = [];
+  const result = await ctx.db.transaction(db => work({ ...ctx, db, onCommit }));
+  onCommit.forEach(effect => effect());
+  return result;
+}
+
+/** Nobody may hear of a change that could still be rolled back. */
+export function afterCommit(ctx: Context, effect: () => void): void {
+  if (ctx.onCommit) ctx.onCommit.push(effect);
+  else effect();
 }
 
 export function fromNow(ctx: Context, milliseconds: number): Date {

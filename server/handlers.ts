@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { routes } from '../contract/api';
 import { accountHandlers } from './accounts/routes';
+import { chatHandlers } from './chat/routes';
 import { creditHandlers } from './credits/routes';
 import { earningHandlers } from './earnings/routes';
 import { fileHandlers } from './files/routes';
@@ -9,6 +10,7 @@ import { moduleHandlers } from './modules/routes';
 import { schoolPlatformHandlers } from './schools/platformRoutes';
 import { schoolHandlers } from './schools/routes';
 import { synchronise } from './sync/synchronise';
+import { tutoringHandlers } from './tutoring/routes';
 
 export const handlers: Handlers<typeof routes> = {
   async 'GET /health'(ctx) {
@@ -28,4 +30,6 @@ export const handlers: Handlers<typeof routes> = {
   ...fileHandlers,
   ...schoolHandlers,
   ...schoolPlatformHandlers,
+  ...chatHandlers,
+  ...tutoringHandlers,
 };

@@ -9,12 +9,13 @@ import { readSettings } from './settings';
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
+  const now = (): Date => new Date();
   const { port } = await serveUntilStopped({
     settings,
     log,
     database: await openDatabase(settings.DATABASE_URL, log),
-    gateways: realGateways(settings),
-    now: () => new Date(),
+    gateways: realGateways(settings, now),
+    now,
     createApp,
   });
   log.info({ host: settings.HOST, port }, 'Lonsira is listening');

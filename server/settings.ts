@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { countryCode } from '../contract/api/fields';
+import { appStoreSettings } from './gateways/appStore';
+import { googlePlaySettings } from './gateways/googlePlay';
+import { mtnMomoSettings } from './gateways/mtnMomo';
+import { s3StoreSettings } from './gateways/s3Store';
 
 const required = z.string('is missing');
 const count = z.coerce.number().int().min(0);
@@ -25,6 +29,10 @@ const schema = z.object({
   SMS_DAILY_BUDGET: count.default(5000),
 
   FILES_DIRECTORY: z.string().optional(),
+  ...s3StoreSettings,
+  ...googlePlaySettings,
+  ...appStoreSettings,
+  ...mtnMomoSettings,
 
   REFERRAL_REWARD_XOF: count.default(250),
   REFERRAL_REWARD_XAF: count.default(250),

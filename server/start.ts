@@ -5,9 +5,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND } from '../contract/time';
+import { serveSockets } from './chat/sockets';
 import type { Context } from './context';
 import type { Database } from './db/connect';
 import type { HttpEnv } from './http/request';
+import { openLive } from './live';
 
 export interface ServerParts extends Pick<Context, 'settings' | 'gateways' | 'now' | 'log'> {
   database: Database;
@@ -28,12 +30,15 @@ export async function startServer({
   createApp,
   ...parts
 }: ServerParts): Promise<RunningServer> {
-  const ctx: Context = { ...parts, db: database.db, unchanging: new LRUCache({ max: 2000 }) };
+  const { live, close: closeLive } = await openLive(parts.settings.DATABASE_URL, parts.log);
+  const ctx: Context = { ...parts, live, db: database.db, unchanging: new LRUCache({ max: 2000 }) };
   // A new connection costs seconds on 2G, so idle ones are kept for longer than proxies keep theirs.
   const server = createServer(
     { keepAliveTimeout: 130 * SECOND },
     getRequestListener(createApp(ctx).fetch),
   );
+  live.attach(server);
+  serveSockets(ctx);
   await once(server.listen(ctx.settings.PORT, ctx.settings.HOST), 'listening');
 
   return {
@@ -42,7 +47,11 @@ export async function startServer({
     async stop() {
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
       const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-      await new Promise(resolve => server.close(resolve));
+      const closed = new Promise(resolve => server.close(resolve));
+      // Phones take this for a lost connection, and reconnect to another process.
+      live.engine.close();
+      await closed;
+      await closeLive();
       clearInterval(sweep);
       clearTimeout(deadline);
     },

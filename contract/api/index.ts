@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { chatRoutes } from './chat';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
 import { fileRoutes } from './files';
@@ -9,6 +10,7 @@ import { schoolRoutes } from './school';
 import { schoolPlatformRoutes } from './schoolPlatform';
 import { serviceRoutes } from './service';
 import { syncRoutes } from './sync';
+import { tutoringRoutes } from './tutoring';
 
 export const routes = {
   ...serviceRoutes,
@@ -20,6 +22,8 @@ export const routes = {
   ...fileRoutes,
   ...schoolRoutes,
   ...schoolPlatformRoutes,
+  ...chatRoutes,
+  ...tutoringRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -5,6 +5,7 @@ import { unlock } from './credits';
 import { errorCode, phoneTime, uuid } from './fields';
 import { attempt, attemptWork, completion, completionWork } from './learning';
 import type { Routes } from './route';
+import { enrolment } from './tutoring';
 
 /** All that a phone can do without a connection. */
 const work = z.discriminatedUnion('kind', [
@@ -20,6 +21,7 @@ const changes = z
     attempts: z.array(attempt),
     completions: z.array(completion),
     unlocks: z.array(unlock),
+    enrolments: z.array(enrolment),
   })
   .partial();
 

@@ -3,7 +3,7 @@ import type { Tokens } from '../../contract/api/accounts';
 import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import { DAY, HOUR, MINUTE } from '../../contract/time';
-import { fromNow, type Context } from '../context';
+import { afterCommit, fromNow, type Context } from '../context';
 import { one, prepared } from '../db/rows';
 import { sessions, users, type SessionRow, type UserRow } from '../db/schema/accounts';
 import { readToken, signToken } from './tokens';
@@ -61,7 +61,11 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
 }
 
 export async function endSessions(ctx: Context, ...which: [SQL, ...SQL[]]): Promise<void> {
-  await ctx.db.delete(sessions).where(and(...which));
+  const ended = await ctx.db
+    .delete(sessions)
+    .where(and(...which))
+    .returning();
+  afterCommit(ctx, () => ended.forEach(({ id }) => ctx.live.in(id).disconnectSockets(true)));
 }
 
 export async function suspendUser(ctx: Context, userId: string): Promise<void> {

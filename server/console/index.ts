@@ -5,14 +5,26 @@ import { consoleScript } from './assets/script';
 import { consoleStyles } from './assets/styles';
 import type { ConsoleEnv, Desk } from './desk';
 import { auditDesk } from './desks/audit';
+import { inboxDesk } from './desks/inbox';
+import { moderationDesk } from './desks/moderation';
 import { payoutDesk } from './desks/payouts';
 import { schoolDesk } from './desks/schools';
+import { slotDesk } from './desks/slots';
 import { staffDesk } from './desks/staff';
 import { userDesk } from './desks/users';
 import { signInPages, staffFromCookies } from './signIn';
 import { createSite } from './site';
 
-const desks: Desk[] = [payoutDesk, userDesk, schoolDesk, staffDesk, auditDesk];
+const desks: Desk[] = [
+  inboxDesk,
+  moderationDesk,
+  slotDesk,
+  payoutDesk,
+  userDesk,
+  schoolDesk,
+  staffDesk,
+  auditDesk,
+];
 
 export function createConsole(ctx: Context): Hono<ConsoleEnv> {
   const site = createSite(ctx)

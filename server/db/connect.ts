@@ -14,11 +14,16 @@ export interface Database {
   pool: pg.Pool;
 }
 
-export async function openDatabase(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5 * SECOND });
+export function createPool(url: string, log: Logger, max: number): pg.Pool {
+  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 5 * SECOND });
   // Without listeners, a cut connection would end the process, whether idle or in use.
   pool.on('error', () => log.warn('An idle database connection was dropped'));
   pool.on('connect', client => client.on('error', error => log.warn(error.message)));
+  return pool;
+}
+
+export async function openDatabase(url: string, log: Logger): Promise<Database> {
+  const pool = createPool(url, log, 10);
   await migrateOnce(pool);
   return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
 }

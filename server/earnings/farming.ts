@@ -3,11 +3,13 @@ import { limits } from '../../contract/limits';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { isOpenWithdrawal, withdrawals, type WithdrawalRow } from '../db/schema/earnings';
+import { isStuck } from './payouts';
 
 /** An open withdrawal, with the signs that its referrals may have been farmed. */
 export interface ReviewedWithdrawal {
   withdrawal: WithdrawalRow;
   name: string | null;
+  stuck: boolean;
   /** Other accounts that were paid to this number, or sign in with it. */
   sharingNumber: number;
   /** The most invitees that signed up within one hour. */
@@ -22,6 +24,7 @@ export function withdrawalsToReview(ctx: Context): Promise<ReviewedWithdrawal[]>
     .select({
       withdrawal: withdrawals,
       name: users.name,
+      stuck: isStuck(ctx),
       sharingNumber: sql<number>`(
         select count(*)::int from (
           select other.user_id as id from withdrawals other where other.msisdn = ${msisdn}

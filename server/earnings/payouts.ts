@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { Failure } from '../../contract/errors';
-import { inTransaction, type Context } from '../context';
+import { DAY } from '../../contract/time';
+import { fromNow, inTransaction, type Context } from '../context';
 import { one } from '../db/rows';
 import { users } from '../db/schema/accounts';
 import {
@@ -42,6 +43,20 @@ export async function approveWithdrawal(tx: Context, id: string): Promise<Withdr
     .set({ status: 'processing', automatic, approvedAt: tx.now(), checkedAt: tx.now() })
     .where(eq(withdrawals.id, id));
   return withdrawal;
+}
+
+/** The operator has given no verdict for so long that a person must ask them. */
+export function isStuck(ctx: Context): SQL<boolean> {
+  return sql`(${and(isOpenWithdrawal, eq(withdrawals.automatic, true), lt(withdrawals.approvedAt, fromNow(ctx, -DAY)))})`;
+}
+
+export function takeOverPayout(ctx: Context, id: string): Promise<WithdrawalRow> {
+  return ctx.db
+    .update(withdrawals)
+    .set({ automatic: false })
+    .where(and(eq(withdrawals.id, id), isStuck(ctx)))
+    .returning()
+    .then(one);
 }
 
 export async function advancePayouts(ctx: Context): Promise<void> {

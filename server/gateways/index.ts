@@ -1,7 +1,11 @@
 import type { Settings } from '../settings';
+import { appStore } from './appStore';
 import { directoryStore, type FileStore } from './fileStore';
+import { googlePlay } from './googlePlay';
 import { smtpMail, type Mail } from './mail';
+import { mtnMomo } from './mtnMomo';
 import type { Payouts } from './payouts';
+import { s3Store } from './s3Store';
 import { kannelSms, type Sms } from './sms';
 import type { Store } from './stores';
 
@@ -14,12 +18,16 @@ export interface Gateways {
   files?: FileStore;
 }
 
-export function realGateways(settings: Settings): Gateways {
-  const { SMTP_URL, KANNEL_URL } = settings;
+export function realGateways(settings: Settings, now: () => Date): Gateways {
+  const { SMTP_URL, KANNEL_URL, FILES_DIRECTORY } = settings;
+  const bucket = s3Store(settings);
+  if (bucket && FILES_DIRECTORY)
+    throw new Error('Set FILES_DIRECTORY or the S3 settings, not both');
   return {
     mail: SMTP_URL ? smtpMail(SMTP_URL, settings.OPERATOR_EMAIL) : undefined,
     sms: KANNEL_URL ? kannelSms(KANNEL_URL) : undefined,
-    stores: {},
-    files: settings.FILES_DIRECTORY ? directoryStore(settings.FILES_DIRECTORY) : undefined,
+    stores: { google: googlePlay(settings, now), apple: appStore(settings, now) },
+    payouts: mtnMomo(settings, now),
+    files: FILES_DIRECTORY ? directoryStore(FILES_DIRECTORY) : bucket,
   };
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ListedModule, ModuleFilter } from '../../contract/api/modules';
 import { limits } from '../../contract/limits';
 import { catalogueWords, filterCatalogue } from '../../contract/rules/catalogue';
@@ -12,6 +12,10 @@ type ModuleRow = typeof modules.$inferSelect;
 
 export function listingOf({ id, version, creditCost, listing }: ModuleRow): ListedModule {
   return { ...listing, id, version, creditCost };
+}
+
+export function readModule(ctx: Context, id: string): Promise<ModuleRow> {
+  return ctx.db.select().from(modules).where(eq(modules.id, id)).then(one);
 }
 
 /** Up the school ladder, then by subject. */

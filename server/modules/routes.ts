@@ -2,18 +2,18 @@ import { and, eq } from 'drizzle-orm';
 import { gunzipSync } from 'node:zlib';
 import type { moduleRoutes } from '../../contract/api/modules';
 import { one } from '../db/rows';
-import { media, modules } from '../db/schema/modules';
+import { media } from '../db/schema/modules';
 import type { Handlers } from '../http/handlers';
 import { accepts, isUnchanged, jsonHeaders, sendBytes } from '../http/replies';
 import { openVersion } from './access';
-import { listingOf, listModules } from './catalogue';
+import { listingOf, listModules, readModule } from './catalogue';
 import { publishedPack } from './published';
 
 export const moduleHandlers: Handlers<typeof moduleRoutes> = {
   'GET /modules': (ctx, { query }) => listModules(ctx, query),
 
   async 'GET /modules/:id'(ctx, { params }) {
-    const row = await ctx.db.select().from(modules).where(eq(modules.id, params.id)).then(one);
+    const row = await readModule(ctx, params.id);
     return { module: listingOf(row), ...row.outline };
   },
 

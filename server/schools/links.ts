@@ -3,8 +3,10 @@ import type { SchoolLinkView } from '../../contract/api/school';
 import { Failure } from '../../contract/errors';
 import { cleanCode } from '../../contract/rules/text';
 import { lockUser } from '../accounts/users';
+import { leaveGroups } from '../chat/groups';
 import { inTransaction, type Context } from '../context';
 import { onDuplicate, one } from '../db/rows';
+import { threads } from '../db/schema/chat';
 import { parentLinks, schoolLinks, schools, type SchoolRow } from '../db/schema/schools';
 import { randomCode } from '../secrets';
 import { parentsOf, revokeParentLinks } from './parents';
@@ -95,6 +97,7 @@ export async function endLinks(tx: Context, ...which: [SQL, ...SQL[]]): Promise<
     .returning();
   for (const link of ended.filter(({ status }) => status === 'linked')) {
     await revokeParentLinks(tx, isStudent(parentLinks, link));
+    await leaveGroups(tx, link.userId, eq(threads.schoolId, link.schoolId));
   }
   return ended;
 }

@@ -6,9 +6,10 @@ import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
 import { unlocks } from '../db/schema/credits';
 import { attempts, completions } from '../db/schema/learning';
+import { enrolments } from '../db/schema/tutoring';
 import { shortHash } from '../http/replies';
 
-const syncedTables = { attempts, completions, unlocks };
+const syncedTables = { attempts, completions, unlocks, enrolments };
 
 /** A cursor is the number of the last work that the phone has, then a hash of its user record. */
 export async function pull(

@@ -39,4 +39,11 @@ button.quiet { background: #f0f0f0 }
 .badge.danger, button.danger, [role=alert] { background: #ffebee; color: #b71c1c }
 [role=alert] { padding: 10px 12px; border-radius: 8px }
 [role=alert]:empty { display: none }
+.actions { display: flex; flex-wrap: wrap; gap: 8px }
+.scroller { display: flex; flex-direction: column-reverse; max-height: 55vh; overflow-y: auto }
+.transcript { display: grid; justify-items: start; gap: 8px; margin: 0; padding: 0; list-style: none }
+.transcript li { max-width: 85%; padding: 8px 12px; border-radius: 12px; background: #f5f5f5; white-space: pre-wrap; overflow-wrap: anywhere }
+.transcript .ours { justify-self: end; background: #fffacd }
+.transcript .flagged { border: 2px solid #b71c1c; background: #ffebee }
+.transcript img { display: block; max-width: 100%; max-height: 280px }
 `;

@@ -5,7 +5,7 @@ import { auditEntries, staff } from '../../db/schema/staff';
 import { parseInput } from '../../http/errors';
 import { newestFirst } from '../../http/paging';
 import type { ConsoleEnv, Desk } from '../desk';
-import { OlderLink, Panel, Table, utcTime } from '../ui/blocks';
+import { localTime, OlderLink, Panel, Table } from '../ui/blocks';
 import { show } from '../ui/layout';
 
 const pages = new Hono<ConsoleEnv>().get('/', async visit => {
@@ -30,7 +30,7 @@ const pages = new Hono<ConsoleEnv>().get('/', async visit => {
         rows={items}
         empty={say('Aucune action.', 'No actions.')}
         columns={[
-          ['Date', ({ entry }) => utcTime(entry.createdAt)],
+          ['Date', ({ entry }) => localTime(entry.createdAt)],
           [say('Membre', 'Member'), ({ by }) => by],
           ['Action', ({ entry }) => <code>{entry.action}</code>],
           [

@@ -8,11 +8,16 @@ import { findWallet } from '../../../contract/wallets';
 import { lockUser } from '../../accounts/users';
 import type { WithdrawalRow } from '../../db/schema/earnings';
 import { withdrawalsToReview, type ReviewedWithdrawal } from '../../earnings/farming';
-import { approveWithdrawal, payoutsPaused, resumePayouts } from '../../earnings/payouts';
+import {
+  approveWithdrawal,
+  payoutsPaused,
+  resumePayouts,
+  takeOverPayout,
+} from '../../earnings/payouts';
 import { payoutTerms } from '../../earnings/referrals';
 import { closeWithdrawal, requestWithdrawal } from '../../earnings/withdrawals';
 import { action, type ConsoleEnv, type Deed, type Desk, type Say } from '../desk';
-import { Badge, Panel, Table, utcTime } from '../ui/blocks';
+import { Badge, localTime, Panel, Table } from '../ui/blocks';
 import { Form, Input } from '../ui/forms';
 import { show } from '../ui/layout';
 
@@ -51,14 +56,31 @@ function Signs({
 
 function Decision({
   withdrawal,
+  stuck,
   paused,
   say,
-}: {
-  withdrawal: WithdrawalRow;
+}: ReviewedWithdrawal & {
   paused: boolean;
   say: Say;
 }): JSX.Element {
   const path = `/console/payouts/${withdrawal.id}`;
+  if (stuck) {
+    return (
+      <Form
+        action={`${path}/take-over`}
+        submit={say('Traiter à la main', 'Handle by hand')}
+        look="danger"
+      >
+        <p>
+          {say(
+            'Aucun verdict depuis un jour. Demandez à l’opérateur ce qu’est devenue la référence',
+            'No verdict for a day. Ask the operator what became of the reference',
+          )}{' '}
+          <code>{withdrawal.id}</code>
+        </p>
+      </Form>
+    );
+  }
   if (withdrawal.automatic)
     return (
       <Badge tone="warning">{say('En attente de l’opérateur', 'Waiting for the operator')}</Badge>
@@ -136,7 +158,7 @@ const pages = new Hono<ConsoleEnv>()
                     <a href={`/console/users/${withdrawal.userId}`}>
                       {name || say('Compte supprimé', 'Deleted account')}
                     </a>
-                    <small>{utcTime(withdrawal.createdAt)}</small>
+                    <small>{localTime(withdrawal.createdAt)}</small>
                   </>
                 ),
               ],
@@ -151,10 +173,7 @@ const pages = new Hono<ConsoleEnv>()
                 ),
               ],
               [say('Signes de fraude', 'Signs of farming'), row => <Signs {...row} say={say} />],
-              [
-                say('Décision', 'Decision'),
-                ({ withdrawal }) => <Decision withdrawal={withdrawal} paused={paused} say={say} />,
-              ],
+              [say('Décision', 'Decision'), row => <Decision {...row} paused={paused} say={say} />],
             ]}
           />
         </Panel>
@@ -165,6 +184,12 @@ const pages = new Hono<ConsoleEnv>()
     '/:id/approve',
     action('payout.approve', { id: uuid }, async (tx, { id }) =>
       deedOn(await approveWithdrawal(tx, id)),
+    ),
+  )
+  .post(
+    '/:id/take-over',
+    action('payout.take_over', { id: uuid }, async (tx, { id }) =>
+      deedOn(await takeOverPayout(tx, id)),
     ),
   )
   .post(

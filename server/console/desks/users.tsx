@@ -21,7 +21,7 @@ import { withdrawals } from '../../db/schema/earnings';
 import { payoutTerms } from '../../earnings/referrals';
 import { parseInput } from '../../http/errors';
 import { action, adminsOnly, audit, idIn, type ConsoleEnv, type Desk, type Visit } from '../desk';
-import { Badge, Facts, Panel, Table, utcTime } from '../ui/blocks';
+import { Badge, Facts, localTime, Panel, Table } from '../ui/blocks';
 import { Form, Input } from '../ui/forms';
 import { show } from '../ui/layout';
 import { learnerFacts } from '../ui/learnerFacts';
@@ -74,7 +74,7 @@ async function Movements({
             .limit(RECENT)}
           empty={none}
           columns={[
-            ['Date', row => utcTime(row.createdAt)],
+            ['Date', row => localTime(row.createdAt)],
             [
               say('Motif', 'Reason'),
               row => (
@@ -97,7 +97,7 @@ async function Movements({
             .limit(RECENT)}
           empty={none}
           columns={[
-            ['Date', row => utcTime(row.createdAt)],
+            ['Date', row => localTime(row.createdAt)],
             [say('Montant', 'Amount'), row => formatMoney(row.amount, row.currency, language)],
             [
               say('État', 'Status'),
@@ -239,8 +239,8 @@ const pages = new Hono<ConsoleEnv>()
                 say('Gains', 'Earnings'),
                 terms && formatMoney(user.earnings, terms.currency, language),
               ],
-              [say('Inscription', 'Signed up'), utcTime(user.createdAt)],
-              [say('Dernière activité', 'Last active'), utcTime(user.activeAt)],
+              [say('Inscription', 'Signed up'), localTime(user.createdAt)],
+              [say('Dernière activité', 'Last active'), localTime(user.activeAt)],
               [say('Identifiant', 'Id'), user.id],
             ]}
           />

@@ -65,6 +65,7 @@ export function OlderLink({ cursor, say }: { cursor?: string; say: Say }): JSX.E
   return <>{cursor && <a href={`?cursor=${cursor}`}>{say('Plus anciens', 'Older')}</a>}</>;
 }
 
-export function utcTime(date: Date): string {
-  return `${date.toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+/** The page's script rewrites it in the reader's own time. */
+export function localTime(date: Date): JSX.Element {
+  return <time datetime={date.toISOString()}>{date.toUTCString()}</time>;
 }

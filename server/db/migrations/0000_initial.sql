@@ -48,6 +48,58 @@ CREATE TABLE "users" (
 	CONSTRAINT "earnings_not_negative" CHECK ("users"."earnings" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "thread_members_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"id" text NOT NULL,
+	"sender_id" uuid,
+	"staff_id" uuid,
+	"sender_name" text NOT NULL,
+	"body" text NOT NULL,
+	"file_key" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "messages_thread_id_seq_pk" PRIMARY KEY("thread_id","seq"),
+	CONSTRAINT "one_message_per_id" UNIQUE("thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "socket_io_attachments_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"owner_id" uuid,
+	"staff_id" uuid,
+	"module_id" text,
+	"school_id" uuid,
+	"code" text,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"open" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "threads_schoolId_unique" UNIQUE("school_id"),
+	CONSTRAINT "threads_code_unique" UNIQUE("code"),
+	CONSTRAINT "one_tutoring_thread" UNIQUE("owner_id","staff_id","module_id")
+);
+--> statement-breakpoint
 CREATE TABLE "credit_txns" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "credit_txns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -208,6 +260,19 @@ CREATE TABLE "packs" (
 	CONSTRAINT "packs_module_id_version_pk" PRIMARY KEY("module_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"thread_id" uuid,
+	"reason" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"resolved" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_report_per_subject" UNIQUE NULLS NOT DISTINCT("user_id","thread_id","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"school_id" uuid NOT NULL,
 	"student_number" text NOT NULL,
@@ -325,7 +390,34 @@ CREATE TABLE "sync_receipts" (
 	CONSTRAINT "sync_receipts_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "enrolments" (
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "enrolments_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tutor_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"module_id" text NOT NULL,
+	"tutor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"minutes" integer NOT NULL,
+	"booked_by" uuid
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -339,6 +431,8 @@ ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREI
 ALTER TABLE "marking_keys" ADD CONSTRAINT "marking_keys_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packs" ADD CONSTRAINT "packs_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -349,10 +443,19 @@ ALTER TABLE "school_links" ADD CONSTRAINT "school_links_user_id_users_id_fk" FOR
 ALTER TABLE "student_cards" ADD CONSTRAINT "student_cards_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_tutor_id_staff_id_fk" FOREIGN KEY ("tutor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_destination_hash_index" ON "sign_in_codes" USING btree ("destination_hash");--> statement-breakpoint
 CREATE INDEX "users_holder_id_index" ON "users" USING btree ("holder_id") WHERE "users"."holder_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone") WHERE "users"."former_phone" is not null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_support_thread" ON "threads" USING btree ("owner_id") WHERE kind = 'support';--> statement-breakpoint
+CREATE INDEX "threads_kind_waiting_since_index" ON "threads" USING btree ("kind","waiting_since") WHERE open;--> statement-breakpoint
 CREATE INDEX "credit_txns_user_id_id_index" ON "credit_txns" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "purchases_store_index" ON "purchases" USING btree ("store") WHERE "purchases"."finished_at" is null;--> statement-breakpoint
 CREATE INDEX "unlocks_user_id_seq_index" ON "unlocks" USING btree ("user_id","seq");--> statement-breakpoint
@@ -368,8 +471,14 @@ CREATE INDEX "files_school_id_student_number_index" ON "files" USING btree ("sch
 CREATE INDEX "files_discard_at_index" ON "files" USING btree ("discard_at") WHERE "files"."discard_at" is not null;--> statement-breakpoint
 CREATE INDEX "attempts_user_id_seq_index" ON "attempts" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "reports_kind_created_at_index" ON "reports" USING btree ("kind","created_at") WHERE not resolved;--> statement-breakpoint
+CREATE INDEX "reports_thread_id_index" ON "reports" USING btree ("thread_id");--> statement-breakpoint
 CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "parent_links_school_id_student_number_index" ON "parent_links" USING btree ("school_id","student_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_account_per_student" ON "school_links" USING btree ("school_id","student_number") WHERE status = 'linked';--> statement-breakpoint
 CREATE INDEX "school_links_school_id_number_index" ON "school_links" USING btree ("school_id","number");--> statement-breakpoint
-CREATE INDEX "audit_entries_user_id_index" ON "audit_entries" USING btree ("user_id");
+CREATE INDEX "audit_entries_user_id_index" ON "audit_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "enrolments_user_id_seq_index" ON "enrolments" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "tutor_slots_module_id_starts_at_index" ON "tutor_slots" USING btree ("module_id","starts_at");--> statement-breakpoint
+CREATE INDEX "tutor_slots_tutor_id_starts_at_index" ON "tutor_slots" USING btree ("tutor_id","starts_at");--> statement-breakpoint
+CREATE INDEX "tutor_slots_booked_by_index" ON "tutor_slots" USING btree ("booked_by");

@@ -1,0 +1,67 @@
+import { and, eq, exists, ne, not, sql } from 'drizzle-orm';
+import type { Server } from 'socket.io';
+import type { ServerEvents } from '../../contract/api/chat';
+import { afterCommit, type Context } from '../context';
+import { sessions } from '../db/schema/accounts';
+import { blocks, members, type ThreadRow } from '../db/schema/chat';
+import { staff } from '../db/schema/staff';
+import { staffRoom } from '../live';
+
+/** The rooms of everyone who may hear a message in this thread right now. */
+export async function audienceOf(
+  ctx: Context,
+  thread: ThreadRow,
+  senderId: string | null,
+): Promise<string[]> {
+  const blocksSender = senderId
+    ? exists(
+        ctx.db
+          .select()
+          .from(blocks)
+          .where(and(eq(blocks.userId, members.userId), eq(blocks.blockedId, senderId))),
+      )
+    : sql`false`;
+  const onDuty =
+    thread.kind === 'support'
+      ? ne(staff.role, 'tutor')
+      : thread.staffId && eq(staff.id, thread.staffId);
+  const [phones, desks] = await Promise.all([
+    ctx.db
+      .select({ id: sessions.id })
+      .from(members)
+      .innerJoin(sessions, eq(sessions.userId, members.userId))
+      .where(and(eq(members.threadId, thread.id), not(blocksSender))),
+    onDuty
+      ? ctx.db
+          .select()
+          .from(staff)
+          .where(and(onDuty, eq(staff.active, true)))
+      : [],
+  ]);
+  return [...phones.map(({ id }) => id), ...desks.map(staffRoom)];
+}
+
+export function emitTo<Event extends keyof ServerEvents>(
+  ctx: Context,
+  rooms: string[],
+  event: Event,
+  ...payload: Parameters<ServerEvents[Event]>
+): void {
+  // Socket.IO takes an empty list of rooms to mean everyone.
+  if (rooms.length > 0) (ctx.live as Server).to(rooms).emit(event, ...payload);
+}
+
+/** Has all of a user's phones read their threads again. */
+export async function announceChange(ctx: Context, userId: string): Promise<void> {
+  const phones = await ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId));
+  afterCommit(ctx, () =>
+    emitTo(
+      ctx,
+      phones.map(({ id }) => id),
+      'threads:changed',
+    ),
+  );
+}
