@@ -2,9 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import CountBadge from '../components/CountBadge';
 import Icon, { type IconName } from '../components/Icon';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
+import { useAccount } from '../hooks/useAccount';
+import { details } from '../i18n/format';
 import { pageWidth, radius, space, TAB_BAR_HEIGHT, themedStyles, typography } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -12,12 +16,14 @@ const icons: Record<keyof TabRoutes, IconName> = {
   Learn: 'bookOpen',
   School: 'idCard',
   Children: 'users',
+  Chat: 'messageCircle',
   Me: 'user',
 };
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unread = useStore(useAccount().chat.state, chat => chat.unread);
   const inset = useWindowDimensions().width < 360 ? space.xs : space.md;
   return (
     <View
@@ -34,17 +40,22 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const active = index === state.index;
+          const count = name === 'Chat' ? unread : 0;
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={active}
-              aria-label={t(`common.tabs.${name}`)}
+              aria-label={details(
+                t(`common.tabs.${name}`),
+                count > 0 && t('chat.unread', { count }),
+              )}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
               <View style={active && styles.disc}>
                 <Icon name={icons[name]} size={24} color={active ? 'inverse' : 'muted'} />
+                <CountBadge count={count} style={styles.badge} />
               </View>
               {!active && (
                 <Text color="muted" centered numberOfLines={2} style={styles.label}>
@@ -61,6 +72,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 
 const useStyles = themedStyles(({ colors }) => ({
   dock: { position: 'absolute' },
+  badge: { position: 'absolute', top: -6, right: -12 },
   bar: {
     ...pageWidth,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useUser } from '../hooks/useAccount';
+import ChatScreen from '../screens/chat/ChatScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import MeScreen from '../screens/me/MeScreen';
 import ChildrenScreen from '../screens/school/ChildrenScreen';
@@ -17,6 +18,7 @@ export default function Tabs(): ReactNode {
       {isParent && <Tab.Screen name="Children" component={ChildrenScreen} />}
       <Tab.Screen name="Learn" component={HomeScreen} />
       {!isParent && <Tab.Screen name="School" component={StudentAreaScreen} />}
+      <Tab.Screen name="Chat" component={ChatScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

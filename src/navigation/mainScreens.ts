@@ -1,9 +1,13 @@
+import BlockedScreen from '../screens/chat/BlockedScreen';
+import GroupScreen from '../screens/chat/GroupScreen';
+import ThreadScreen from '../screens/chat/ThreadScreen';
 import AttemptsScreen from '../screens/learning/AttemptsScreen';
 import CatalogueScreen from '../screens/learning/CatalogueScreen';
 import LessonScreen from '../screens/learning/LessonScreen';
 import ModuleScreen from '../screens/learning/ModuleScreen';
 import QuizScreen from '../screens/learning/QuizScreen';
 import ResultScreen from '../screens/learning/ResultScreen';
+import TutoringScreen from '../screens/learning/TutoringScreen';
 import DownloadsScreen from '../screens/me/DownloadsScreen';
 import UnsentWorkScreen from '../screens/me/UnsentWorkScreen';
 import BuyCreditsScreen from '../screens/money/BuyCreditsScreen';
@@ -43,4 +47,8 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Child: ChildScreen,
   ChildReportCard: ChildReportCardScreen,
   File: FileScreen,
+  Thread: ThreadScreen,
+  Group: GroupScreen,
+  Blocked: BlockedScreen,
+  Tutoring: TutoringScreen,
 };

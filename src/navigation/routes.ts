@@ -7,6 +7,7 @@ export type TabRoutes = {
   Learn: undefined;
   School: undefined;
   Children: undefined;
+  Chat: undefined;
   Me: undefined;
 };
 
@@ -38,6 +39,11 @@ export type StackRoutes = {
   Child: { childId: string };
   ChildReportCard: { childId: string; year: string; term: string };
   File: { fileKey: string; title: string; mime: string; keep: boolean };
+
+  Thread: { threadId: string } | undefined;
+  Group: { threadId: string };
+  Blocked: undefined;
+  Tutoring: { moduleId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -12,6 +12,7 @@ import { Replica } from '../offline/replica';
 import { Sync } from '../offline/sync';
 import { inBackground } from '../utils/inBackground';
 import { Api } from './api';
+import { Chat } from './chat';
 import { redeemUnfinished } from './credits';
 import { createQueryClient, restoreQueries } from './queryClient';
 import { Session } from './session';
@@ -36,6 +37,7 @@ export class Account {
   readonly sync: Sync;
   readonly downloader: Downloader;
   readonly queries: QueryClient;
+  readonly chat: Chat;
   /** Copies of what the server holds. Signing out clears them. */
   readonly cache: LocalStore;
   /** Unfinished work. Like the outbox, it waits for its owner's return. */
@@ -70,12 +72,14 @@ export class Account {
       wantsMedia,
     });
     this.queries = createQueryClient(this.cache.within('queries'));
+    this.chat = new Chat(this, transport.server);
   }
 
   async load(): Promise<void> {
     inBackground(this.parts.device.files.remove(this.passingFolder));
     await Promise.all([
       this.replica.load(),
+      this.chat.load(),
       restoreQueries(this.queries, this.cache.within('queries')),
     ]);
   }
@@ -107,6 +111,7 @@ export class Account {
   catchUp(): void {
     const { billing } = this.parts.device;
     if (billing) inBackground(redeemUnfinished(this, billing));
+    this.chat.line.connect();
     inBackground(this.downloader.resumeAll());
     inBackground(
       this.queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
@@ -115,6 +120,7 @@ export class Account {
 
   stop(): void {
     this.sync.stop();
+    this.chat.line.close();
     this.queries.clear();
   }
 

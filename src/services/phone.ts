@@ -96,7 +96,7 @@ export class Phone {
     await account.session.keep(tokens);
     await account.replica.accept({ users: [user] });
     await this.setRoster({ accounts: [account], active: account });
-    account.sync.soon();
+    this.wake();
     return account;
   }
 

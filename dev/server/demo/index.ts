@@ -1,9 +1,12 @@
 import { eq } from 'drizzle-orm';
+import { DAY, HOUR } from '../../../contract/time';
 import { inTransaction, type Context } from '../../../server/context';
 import { schools } from '../../../server/db/schema/schools';
+import { listModules } from '../../../server/modules/catalogue';
 import { confirmLink, requestLink } from '../../../server/schools/links';
 import { addChild, issueChildLinkCode } from '../../../server/schools/parents';
 import { createSchool } from '../../../server/schools/schools';
+import { offerSlot } from '../../../server/tutoring/bookings';
 import { demoUsers, seedPeople, type DemoPeople } from './people';
 import { DEMO_STUDENT_NUMBER, demoSchool, DemoSchoolPlatform } from './schoolPlatform';
 
@@ -18,12 +21,27 @@ async function seedSchool(tx: Context, { pupil, parent }: DemoPeople): Promise<v
   await addChild(tx, parent.id, school.code, code);
 }
 
+async function seedSlots(tx: Context, { tutor }: DemoPeople): Promise<void> {
+  const midnight = tx.now().setUTCHours(0, 0, 0, 0);
+  for (const [index, { id }] of (await listModules(tx, { kind: 'lmd' })).items.entries()) {
+    for (const days of [2, 9, 30]) {
+      await offerSlot(tx, {
+        moduleId: id,
+        tutorId: tutor.id,
+        minutes: 45,
+        startsAt: new Date(midnight + days * DAY + (10 + index) * HOUR),
+      });
+    }
+  }
+}
+
 /** Fills a database with demo data, the first time only. */
 export async function seedDemo(ctx: Context, serverUrl: string): Promise<void> {
   if (await ctx.db.$count(schools, eq(schools.code, demoSchool.code))) return;
   await inTransaction(ctx, async tx => {
     const people = await seedPeople(tx);
     await seedSchool(tx, people);
+    await seedSlots(tx, people);
   });
   const platform = await DemoSchoolPlatform.connect(ctx, serverUrl);
   await platform.sendSampleRecords(DEMO_STUDENT_NUMBER, demoUsers.pupil.name);

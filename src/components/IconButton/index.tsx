@@ -8,10 +8,19 @@ interface Props {
   label: string;
   onPress(): void;
   filled?: boolean;
+  /** For an action that is rarely needed. */
+  faint?: boolean;
   disabled?: boolean;
 }
 
-export default function IconButton({ icon, label, onPress, filled, disabled }: Props): ReactNode {
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  filled,
+  faint,
+  disabled,
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -24,7 +33,11 @@ export default function IconButton({ icon, label, onPress, filled, disabled }: P
         disabled && { opacity: 0.35 },
       ]}
     >
-      <Icon name={icon} size={22} color={filled ? 'black' : 'text'} />
+      <Icon
+        name={icon}
+        size={faint ? 16 : 22}
+        color={filled ? 'black' : faint ? 'muted' : 'text'}
+      />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import errors from '../../../contract/errors/en.json';
 import account from './account.json';
+import chat from './chat.json';
 import common from './common.json';
 import files from './files.json';
 import home from './home.json';
@@ -8,4 +9,4 @@ import me from './me.json';
 import money from './money.json';
 import school from './school.json';
 
-export default { account, common, errors, files, home, learning, me, money, school };
+export default { account, chat, common, errors, files, home, learning, me, money, school };

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import DownloadPanel from './DownloadPanel';
 import ModuleContents from './ModuleContents';
+import TutoringEntry from './TutoringEntry';
 import UnlockBar from './UnlockBar';
 
 const coverStyle = { height: 124 };
@@ -65,6 +66,7 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
           {!locked && <DownloadPanel moduleId={moduleId} latest={latest} />}
         </Stack>
       </Card>
+      {module.kind === 'lmd' && !locked && <TutoringEntry moduleId={moduleId} />}
       <ModuleContents outline={outline} locked={locked && !download} />
     </Screen>
   );

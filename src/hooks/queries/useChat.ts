@@ -1,0 +1,39 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { Reply } from '../../../contract/api';
+import type { Message } from '../../../contract/api/chat';
+import { useAccount } from '../useAccount';
+import type { Loading } from './loading';
+import { useApiQuery } from './useApiQuery';
+
+export function useThreads(): UseQueryResult<Reply<'GET /threads'>> {
+  return useApiQuery('GET /threads', {}, { keep: true });
+}
+
+export function useGroup(id: string): UseQueryResult<Reply<'GET /groups/:id'>> {
+  return useApiQuery('GET /groups/:id', { params: { id } }, { staleTime: 0 });
+}
+
+export function useBlocks(): UseQueryResult<Reply<'GET /blocks'>> {
+  return useApiQuery('GET /blocks', {}, { staleTime: 0 });
+}
+
+export function useSlots(id: string): UseQueryResult<Reply<'GET /modules/:id/slots'>> {
+  return useApiQuery('GET /modules/:id/slots', { params: { id } }, { staleTime: 0 });
+}
+
+/** A thread's messages, live for as long as its screen is open. What arrives is marked as read. */
+export function useConversation(threadId: string): Loading<Message[]> {
+  const { chat } = useAccount();
+  const { conversations } = chat;
+  const conversation = useStore(conversations.state, state => state[threadId]);
+  const lastSeq = conversation?.messages?.at(-1)?.seq;
+  useEffect(() => conversations.open(threadId), [conversations, threadId]);
+  useEffect(() => void (lastSeq && chat.markRead(threadId, lastSeq)), [chat, threadId, lastSeq]);
+  return {
+    data: conversation?.messages,
+    error: conversation?.error,
+    refetch: () => conversations.reload(threadId),
+  };
+}

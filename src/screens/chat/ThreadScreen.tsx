@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { useStore } from 'zustand';
+import type { Message, Thread } from '../../../contract/api/chat';
+import ChatView from '../../components/ChatView';
+import Composer from '../../components/ChatView/Composer';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import UploadSheet from '../../components/UploadSheet';
+import { narrow } from '../../hooks/queries/loading';
+import { useConversation, useThreads } from '../../hooks/queries/useChat';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import type { ScreenProps } from '../../navigation/routes';
+import { OutgoingBubble, SentBubble } from './MessageBubble';
+import ReportMessageSheet from './ReportMessageSheet';
+
+function OpenThread({ thread: { id, kind, title } }: { thread: Thread }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { api, chat, clock } = useAccount();
+  const conversation = useConversation(id);
+  const outgoing = useStore(chat.state, state => state.outgoing);
+  const [draft, setDraft] = useDraft(id);
+  const [reporting, setReporting] = useState<Message>();
+  const [photoId, setPhotoId] = useState<string>();
+  const send = useAction(() => chat.send(id, draft.trim(), clock.now()).then(() => setDraft('')));
+
+  const shown = narrow(conversation, messages => [
+    ...messages,
+    ...outgoing.filter(
+      unsent => unsent.threadId === id && !messages.some(sent => sent.id === unsent.id),
+    ),
+  ]);
+  const isGroup = kind === 'group';
+  return (
+    <Screen
+      plain
+      fixed
+      title={title || t('chat.support')}
+      actions={
+        isGroup && (
+          <IconButton
+            icon="users"
+            label={t('chat.groups.details')}
+            onPress={() => navigation.navigate('Group', { threadId: id })}
+          />
+        )
+      }
+    >
+      <ChatView
+        query={shown}
+        onTopReached={() => void chat.conversations.loadOlder(id)}
+        welcome={
+          <EmptyState
+            icon="messageCircle"
+            title={t('chat.firstMessage')}
+            hint={t(`chat.hints.${kind}`)}
+          />
+        }
+        composer={
+          <Composer
+            label={t('chat.yourMessage')}
+            text={draft}
+            onChange={setDraft}
+            onSend={send.run}
+            onAttach={isGroup ? undefined : () => setPhotoId(newId())}
+          />
+        }
+      >
+        {message =>
+          'seq' in message ? (
+            <SentBubble message={message} onReport={() => setReporting(message)} />
+          ) : (
+            <OutgoingBubble message={message} />
+          )
+        }
+      </ChatView>
+      {reporting && (
+        <ReportMessageSheet message={reporting} onClose={() => setReporting(undefined)} />
+      )}
+      {photoId && (
+        <UploadSheet
+          title={t('chat.sendPhoto')}
+          sources={['camera', 'library']}
+          send={async (file, onProgress) =>
+            chat.conversations.receive(
+              await api.upload(
+                'POST /threads/:id/photos',
+                { params: { id } },
+                { file, onProgress, fields: { id: photoId } },
+              ),
+            )
+          }
+          onClose={() => setPhotoId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Without a thread's id, it opens the user's support thread. */
+export default function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>): ReactNode {
+  const { t } = useTranslation();
+  const thread = narrow(useThreads(), ({ items }) =>
+    items.find(({ id, kind }) => (params ? id === params.threadId : kind === 'support')),
+  );
+  return thread.data ? (
+    <OpenThread thread={thread.data} />
+  ) : (
+    <Screen title={t('common.tabs.Chat')}>
+      <Loaded query={thread} />
+    </Screen>
+  );
+}
