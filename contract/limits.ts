@@ -24,6 +24,7 @@ export const limits = {
   pageSize: 200,
   syncBatch: 100,
   nameLength: 80,
+  stepLength: 200,
   searchLength: 100,
   /** In whole units of the account's currency. */
   smallestWithdrawal: 1000,

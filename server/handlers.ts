@@ -5,6 +5,7 @@ import { chatHandlers } from './chat/routes';
 import { creditHandlers } from './credits/routes';
 import { earningHandlers } from './earnings/routes';
 import { fileHandlers } from './files/routes';
+import { guidanceHandlers } from './guidance/routes';
 import type { Handlers } from './http/handlers';
 import { moduleHandlers } from './modules/routes';
 import { schoolPlatformHandlers } from './schools/platformRoutes';
@@ -32,4 +33,5 @@ export const handlers: Handlers<typeof routes> = {
   ...schoolPlatformHandlers,
   ...chatHandlers,
   ...tutoringHandlers,
+  ...guidanceHandlers,
 };

@@ -4,6 +4,7 @@ import { chatRoutes } from './chat';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
 import { fileRoutes } from './files';
+import { guidanceRoutes } from './guidance';
 import { moduleRoutes } from './modules';
 import type { Sent } from './route';
 import { schoolRoutes } from './school';
@@ -24,6 +25,7 @@ export const routes = {
   ...schoolPlatformRoutes,
   ...chatRoutes,
   ...tutoringRoutes,
+  ...guidanceRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import { profileEdit, user } from './accounts';
 import { unlock } from './credits';
 import { errorCode, phoneTime, uuid } from './fields';
+import { guidanceWork, pathStep, savedItem, vaeCheck } from './guidance';
 import { attempt, attemptWork, completion, completionWork } from './learning';
 import type { Routes } from './route';
 import { enrolment } from './tutoring';
@@ -11,6 +12,7 @@ import { enrolment } from './tutoring';
 const work = z.discriminatedUnion('kind', [
   attemptWork,
   completionWork,
+  ...guidanceWork,
   z.object({ kind: z.literal('profile'), fields: profileEdit }),
 ]);
 
@@ -22,6 +24,9 @@ const changes = z
     completions: z.array(completion),
     unlocks: z.array(unlock),
     enrolments: z.array(enrolment),
+    pathSteps: z.array(pathStep),
+    savedItems: z.array(savedItem),
+    vaeChecks: z.array(vaeCheck),
   })
   .partial();
 

@@ -1,7 +1,10 @@
+import { readGuidance } from '../content/guidance/read';
 import { formatProblems } from '../content/problems';
 import { readCurriculum } from '../content/read';
 
-const { modules, problems } = await readCurriculum(process.argv[2] ?? 'content');
+const folder = process.argv[2] ?? 'content';
+const { modules, problems } = await readCurriculum(folder);
+readGuidance(folder, problems);
 
 if (problems.length) {
   console.error(`${formatProblems(problems)}\n\nProblems: ${problems.length}`);

@@ -7,6 +7,7 @@ import type { ConsoleEnv, Desk } from './desk';
 import { auditDesk } from './desks/audit';
 import { inboxDesk } from './desks/inbox';
 import { moderationDesk } from './desks/moderation';
+import { offerDesk } from './desks/offers';
 import { payoutDesk } from './desks/payouts';
 import { schoolDesk } from './desks/schools';
 import { slotDesk } from './desks/slots';
@@ -21,6 +22,7 @@ const desks: Desk[] = [
   slotDesk,
   payoutDesk,
   userDesk,
+  offerDesk,
   schoolDesk,
   staffDesk,
   auditDesk,

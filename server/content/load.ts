@@ -1,5 +1,7 @@
 import type { Db } from '../db/connect';
 import { modules } from '../db/schema/modules';
+import { publishGuidance } from './guidance/publish';
+import { readGuidance } from './guidance/read';
 import { ContentError } from './problems';
 import { publishCurriculum, type Publication } from './publish';
 import { readCurriculum } from './read';
@@ -8,6 +10,11 @@ import { readCurriculum } from './read';
 export async function loadContent(db: Db, folder: string): Promise<Publication> {
   const rows = await db.select({ fingerprint: modules.fingerprint }).from(modules);
   const curriculum = await readCurriculum(folder, new Set(rows.map(row => row.fingerprint)));
+  const guidance = readGuidance(folder, curriculum.problems);
   if (curriculum.problems.length) throw new ContentError(curriculum.problems);
-  return publishCurriculum(db, curriculum.modules);
+  return db.transaction(async tx => {
+    const publication = await publishCurriculum(tx, curriculum.modules);
+    if (guidance) await publishGuidance(tx, guidance);
+    return publication;
+  });
 }

@@ -5,11 +5,20 @@ import { limits } from '../../contract/limits';
 import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
 import { unlocks } from '../db/schema/credits';
+import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
 import { attempts, completions } from '../db/schema/learning';
 import { enrolments } from '../db/schema/tutoring';
 import { shortHash } from '../http/replies';
 
-const syncedTables = { attempts, completions, unlocks, enrolments };
+const syncedTables = {
+  attempts,
+  completions,
+  unlocks,
+  enrolments,
+  pathSteps,
+  savedItems,
+  vaeChecks,
+};
 
 /** A cursor is the number of the last work that the phone has, then a hash of its user record. */
 export async function pull(

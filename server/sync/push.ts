@@ -6,8 +6,10 @@ import type { SignedIn } from '../accounts/sessions';
 import { editProfile, lockUser, updateUser } from '../accounts/users';
 import type { Context } from '../context';
 import { sessions, type UserRow } from '../db/schema/accounts';
+import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
 import { syncReceipts } from '../db/schema/sync';
 import { saveAttempt, saveCompletion } from '../learning/work';
+import { editRecord } from './editRecord';
 import type { Stamp } from './stamp';
 
 /** Work is refused by throwing a `Failure` before anything is written. */
@@ -17,6 +19,12 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
       return saveAttempt(tx, work, stamp);
     case 'completion':
       return saveCompletion(tx, work, stamp);
+    case 'pathStep':
+      return editRecord(tx, pathSteps, work, stamp);
+    case 'savedItem':
+      return editRecord(tx, savedItems, work, stamp);
+    case 'vaeCheck':
+      return editRecord(tx, vaeChecks, work, stamp);
     case 'profile':
       return editProfile(tx, stamp.userId, work.fields, stamp.at);
   }

@@ -19,7 +19,6 @@
     fr: Forme-toi en ferme-école ou auprès d'un producteur. Commence sur une petite parcelle proche de l'eau, avec un accord écrit pour la terre.
     en: Train on a teaching farm or with a grower. Begin on a small plot near water, with a written agreement for the land.
   selfEmployed: true
-  themes: [R, E]
   tracks: [formation-agricole, agronomie-environnement]
   keywords:
     fr: cultivateur, paysan, planteur, maraîcher, champ, jardin, légumes, riz, cacao, coton
@@ -46,7 +45,6 @@
     fr: Après une formation agricole ou un long stage dans un élevage, démarre avec quelques bêtes et les conseils d'un agent vétérinaire.
     en: After agricultural training or a long farm placement, start with a few animals and advice from an animal health worker.
   selfEmployed: true
-  themes: [R, E, C]
   tracks: [formation-agricole, agronomie-environnement]
   keywords:
     fr: élevage, poulets, aviculture, œufs, moutons, bœufs, berger, ferme, lait
@@ -73,7 +71,6 @@
     fr: Suis un cycle complet dans une ferme piscicole, de l'alevin à la vente, avant d'installer ton premier bassin.
     en: Follow a full cycle on a fish farm, from fry to sale, before setting up your first tank.
   selfEmployed: true
-  themes: [R, I, E]
   tracks: [formation-agricole, agronomie-environnement]
   keywords:
     fr: poisson, pêche, pêcheur, aquaculture, étang, tilapia, silure
@@ -100,7 +97,6 @@
     fr: Prépare une licence, un master ou un diplôme d'ingénieur en agronomie. Un diplôme de technicien permet de débuter comme conseiller agricole.
     en: Take a bachelor's, master's or engineering degree in agronomy. A technician's diploma lets you begin as a farm adviser.
   selfEmployed: false
-  themes: [I, R, S]
   tracks: [agronomie-environnement, lycee-scientifique, formation-agricole]
   keywords:
     fr: ingénieur agronome, agro, conseiller agricole, plantes, semences, sol, chercheur
@@ -127,7 +123,6 @@
     fr: Il faut un doctorat vétérinaire, parfois préparé dans un autre pays, puis l'autorisation d'exercer.
     en: You need a veterinary degree, sometimes taken in another country, and then a licence to practise.
   selfEmployed: true
-  themes: [I, R, S]
   tracks: [agronomie-environnement, lycee-scientifique]
   keywords:
     fr: véto, docteur des animaux, bétail, chien, troupeau, vaccin

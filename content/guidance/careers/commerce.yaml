@@ -19,7 +19,6 @@
     fr: Travaille d'abord chez un commerçant, puis démarre avec un petit stock. La mairie t'indiquera les formalités et les taxes.
     en: Work for a trader first, then start with a small stock. The town hall can tell you about formalities and taxes.
   selfEmployed: true
-  themes: [E, C, S]
   tracks: [apprentissage-commerce, bac-gestion]
   keywords:
     fr: boutique, boutiquier, vendeur, vendeuse, marché, grossiste, business, entrepreneur
@@ -46,7 +45,6 @@
     fr: Un BTS commercial aide, et l'expérience de la vente compte beaucoup. Fais écrire dans ton contrat la part fixe et les commissions.
     en: A sales BTS helps, and selling experience counts for a lot. Have your fixed pay and commission written into your contract.
   selfEmployed: false
-  themes: [E, S]
   tracks: [commerce-logistique, apprentissage-commerce, bac-gestion]
   keywords:
     fr: vente, vendeur, agent commercial, représentant, délégué, négocier, immobilier
@@ -73,7 +71,6 @@
     fr: Apprends à calculer une marge, puis teste quelques articles dans ta ville. Vérifie l'âge requis pour un compte marchand.
     en: Learn to work out a margin, then test a few items in your town. Check the age required for a merchant account.
   selfEmployed: true
-  themes: [E, A, C]
   tracks: [apprentissage-commerce, commerce-logistique]
   keywords:
     fr: e-commerce, vente en ligne, WhatsApp, boutique en ligne, business, livraison
@@ -100,7 +97,6 @@
     fr: Après une licence ou un master en marketing, on commence en général comme assistant ou dans la vente.
     en: After a bachelor's or master's degree in marketing, people usually start as an assistant or in sales.
   selfEmployed: false
-  themes: [E, A, I]
   tracks: [commerce-logistique, arts-communication, lycee-economique]
   keywords:
     fr: marketing, pub, publicité, marque, manager, événementiel, chef de produit
@@ -127,7 +123,6 @@
     fr: Avec un diplôme de gestion ou d'agriculture, débute comme magasinier ou aide-comptable dans une coopérative.
     en: With a business or farming qualification, begin as a storekeeper or accounts clerk in a cooperative.
   selfEmployed: false
-  themes: [E, S, C]
   tracks: [formation-agricole, commerce-logistique, bac-gestion]
   keywords:
     fr: coopérative, groupement, GIE, gérant, agrobusiness, cacao, anacarde

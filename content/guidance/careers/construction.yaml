@@ -19,7 +19,6 @@
     fr: Passe un CAP ou apprends dans l'équipe d'un maçon. Tu pourras ensuite devenir chef d'équipe, puis prendre tes propres chantiers.
     en: Take a CAP or learn in a mason's crew. You can go on to lead a team and then take on your own jobs.
   selfEmployed: true
-  themes: [R, C]
   tracks: [cap-batiment]
   keywords:
     fr: maçonnerie, briques, ciment, chantier, maison, carreleur, BTP
@@ -46,7 +45,6 @@
     fr: Apprends en atelier ou prépare un CAP. Achète tes outils peu à peu et loue les grosses machines au début.
     en: Learn in a workshop or take a CAP. Buy tools little by little and hire the big machines at first.
   selfEmployed: true
-  themes: [R, A]
   tracks: [cap-batiment, apprentissage-atelier]
   keywords:
     fr: bois, meubles, menuiserie, ébéniste, charpentier, alu, porte
@@ -73,7 +71,6 @@
     fr: Après un CAP en installation sanitaire ou un apprentissage, travaille avec un artisan pour te faire connaître.
     en: After a plumbing CAP or an apprenticeship, work with an established plumber to make your name.
   selfEmployed: true
-  themes: [R, C, E]
   tracks: [cap-batiment, apprentissage-atelier]
   keywords:
     fr: plomberie, tuyau, robinet, fuite, eau, douche, sanitaire
@@ -100,7 +97,6 @@
     fr: Il faut un diplôme d'ingénieur ou un master. Avec un BTS, tu peux débuter comme technicien de chantier et poursuivre plus tard.
     en: You need an engineering or master's degree. With a BTS you can start as a site technician and study further later.
   selfEmployed: false
-  themes: [R, I, E]
   tracks: [ingenierie-architecture, bac-industriel, lycee-scientifique]
   keywords:
     fr: ingénieur, BTP, routes, ponts, travaux publics, chef de chantier, géomètre
@@ -127,7 +123,6 @@
     fr: Entre dans une école d'architecture reconnue. Pour exercer en ton nom, l'inscription à l'Ordre des architectes est en général obligatoire.
     en: Attend a recognised school of architecture. To practise in your own name you usually have to register with the architects' council.
   selfEmployed: true
-  themes: [A, I, R]
   tracks: [ingenierie-architecture, lycee-scientifique]
   keywords:
     fr: archi, plan, dessiner des maisons, urbanisme, décoration, immeuble

@@ -19,7 +19,6 @@
     fr: Apprends en atelier ou dans une école de mode. Une machine et quelques clients fidèles permettent de commencer à la maison.
     en: Learn in a workshop or at fashion school. One machine and a few loyal customers are enough to start at home.
   selfEmployed: true
-  themes: [A, R, E]
   tracks: [apprentissage-creation]
   keywords:
     fr: couture, tailleur, mode, stylisme, habits, pagne, broderie, modéliste
@@ -46,7 +45,6 @@
     fr: Forme-toi dans un salon ou en CAP, puis fais-toi une clientèle avant de louer un local.
     en: Train in a salon or on a CAP course, then build up customers before renting premises.
   selfEmployed: true
-  themes: [A, S, R]
   tracks: [apprentissage-creation]
   keywords:
     fr: coiffure, tresses, salon, barbier, beauté, maquillage, esthéticienne, perruque
@@ -73,7 +71,6 @@
     fr: Passe par une école d'art ou apprends dans une imprimerie. Ton dossier de créations est ce que les clients regardent d'abord.
     en: Go to art school or learn in a print shop. Your portfolio is what clients look at first.
   selfEmployed: true
-  themes: [A, E, R]
   tracks: [arts-communication, apprentissage-creation]
   keywords:
     fr: infographiste, dessin, dessinateur, logo, design, illustrateur, BD, artiste
@@ -100,7 +97,6 @@
     fr: Fais une école de journalisme, ou une licence complétée par des stages. Les radios locales sont un bon lieu pour apprendre.
     en: Attend journalism school, or take a degree and add placements. Local radio stations are a good place to learn.
   selfEmployed: true
-  themes: [A, I, S]
   tracks: [arts-communication, lycee-litteraire]
   keywords:
     fr: reporter, présentateur, présentatrice, radio, télé, presse, animateur, écrire, sport
@@ -127,7 +123,6 @@
     fr: Exerce-toi avec un téléphone, puis deviens assistant dans un studio ou suis une formation en audiovisuel.
     en: Practise with a phone, then assist in a studio or take a course in film and sound.
   selfEmployed: true
-  themes: [A, R, E]
   tracks: [apprentissage-creation, arts-communication]
   keywords:
     fr: photo, vidéo, caméra, cameraman, cinéma, réalisateur, clip, montage, musique

@@ -19,7 +19,6 @@
     fr: Un BTS, une licence ou une école de code donne les bases. Des projets qui fonctionnent prouvent ce que tu sais faire.
     en: A BTS, a degree or a coding school gives you the basics. Working projects prove what you can do.
   selfEmployed: true
-  themes: [I, C, A]
   tracks: [informatique-reseaux, lycee-scientifique]
   keywords:
     fr: informaticien, programmeur, codeur, appli, site web, jeux vidéo, ordinateur
@@ -46,7 +45,6 @@
     fr: Choisis un BTS ou une licence en réseaux. Un Bac en électronique et une formation à la fibre permettent aussi de débuter sur le terrain.
     en: Choose a BTS or degree in networks. An electronics Bac plus fibre training can also get you started in the field.
   selfEmployed: true
-  themes: [R, I, C]
   tracks: [informatique-reseaux, bac-industriel]
   keywords:
     fr: réseau, wifi, internet, fibre, antenne, télécom, cybersécurité, informaticien
@@ -73,7 +71,6 @@
     fr: Apprends auprès d'un réparateur ou en cours d'électronique. Exerce-toi sur des appareils hors d'usage avant d'ouvrir ton kiosque.
     en: Learn from a repairer or on an electronics course. Practise on dead devices before opening your own stall.
   selfEmployed: true
-  themes: [R, I, E]
   tracks: [apprentissage-atelier, bac-industriel]
   keywords:
     fr: portable, téléphone, smartphone, écran cassé, dépanneur, électronique
@@ -100,7 +97,6 @@
     fr: Fais une licence ou un master en statistique, en informatique ou en économie. Entraîne-toi sur des données publiques.
     en: Take a bachelor's or master's degree in statistics, computing or economics. Practise on public data.
   selfEmployed: false
-  themes: [I, C]
   tracks: [informatique-reseaux, comptabilite-finance, lycee-scientifique]
   keywords:
     fr: data, statisticien, statistiques, maths, Excel, intelligence artificielle, IA
@@ -127,7 +123,6 @@
     fr: Étudie la communication ou le marketing, et gère la page d'un club ou d'un petit commerce pour montrer tes résultats.
     en: Study communication or marketing, and run the page of a club or small shop to show your results.
   selfEmployed: true
-  themes: [A, E, S]
   tracks: [arts-communication, commerce-logistique]
   keywords:
     fr: community manager, influenceur, créateur de contenu, TikTok, Facebook, youtubeur

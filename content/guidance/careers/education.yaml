@@ -19,7 +19,6 @@
     fr: Entre dans une école de formation des maîtres, avec le Bac ou parfois le BEPC. Le premier poste peut être loin de chez toi.
     en: Enter a teacher training college, with the Bac or sometimes the BEPC. Your first post may be far from home.
   selfEmployed: false
-  themes: [S, A, C]
   tracks: [enseignement, lycee-litteraire]
   keywords:
     fr: maître, maîtresse, enseignant, école primaire, instit, enfants
@@ -46,7 +45,6 @@
     fr: Passe par une école normale supérieure, ou par une licence suivie d'une formation pédagogique. Enseigner à l'université demande en général un doctorat.
     en: Go through a higher teacher training college, or a degree followed by teacher training. University teaching usually needs a doctorate.
   selfEmployed: false
-  themes: [S, I, A]
   tracks: [enseignement, lycee-litteraire, lycee-scientifique]
   keywords:
     fr: prof, enseignant, collège, lycée, cours, prof de maths, prof d'anglais, EPS, sport
@@ -73,7 +71,6 @@
     fr: Une formation d'auxiliaire permet de débuter en crèche. Le diplôme d'éducateur demande souvent le Bac, et ouvrir une garderie exige une autorisation.
     en: An assistant's course lets you start in a crèche. The educator's diploma often needs the Bac, and opening a nursery requires a permit.
   selfEmployed: true
-  themes: [S, A]
   tracks: [aide-soins-enfance, enseignement]
   keywords:
     fr: maternelle, crèche, garderie, nounou, monitrice, préscolaire, enfants
@@ -100,7 +97,6 @@
     fr: Obtiens un diplôme technique, exerce quelques années, puis forme-toi à la pédagogie. Les établissements publics recrutent souvent sur concours.
     en: Earn a technical qualification, work for a few years, then train to teach. State schools often recruit by exam.
   selfEmployed: true
-  themes: [S, R, E]
   tracks: [enseignement, bac-industriel, cap-batiment]
   keywords:
     fr: formateur, prof d'atelier, maître d'apprentissage, moniteur, formation professionnelle
@@ -127,7 +123,6 @@
     fr: Le parcours passe souvent par une licence en psychologie, en sociologie ou en éducation, puis par un concours et une formation spécialisée.
     en: The route is often a degree in psychology, sociology or education, then an entrance exam and specialist training.
   selfEmployed: false
-  themes: [S, I, E]
   tracks: [enseignement, lycee-litteraire]
   keywords:
     fr: orientation, psychologue, psy, conseiller, aider les jeunes, assistant social

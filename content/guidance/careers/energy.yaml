@@ -19,7 +19,6 @@
     fr: Prépare un CAP, un BT ou un Bac en électrotechnique, puis pratique sous le contrôle d'un professionnel. Certains travaux exigent un agrément.
     en: Take a CAP, BT or Bac in electrical work, then practise under a professional. Some jobs require a licence.
   selfEmployed: true
-  themes: [R, C, I]
   tracks: [cap-batiment, bac-industriel]
   keywords:
     fr: électricité, courant, câble, lumière, compteur, électrotechnique
@@ -46,7 +45,6 @@
     fr: Commence par une formation en électricité, puis spécialise-toi en photovoltaïque dans un centre ou une entreprise.
     en: Start with electrical training, then specialise in solar power at a centre or with a company.
   selfEmployed: true
-  themes: [R, I, E]
   tracks: [cap-batiment, bac-industriel, ingenierie-architecture]
   keywords:
     fr: solaire, panneaux, plaque, soleil, batterie, énergie renouvelable, photovoltaïque
@@ -73,7 +71,6 @@
     fr: Un BTS ou une licence en eau et assainissement est la voie habituelle. Un diplôme de plomberie permet de débuter comme agent de réseau.
     en: A BTS or degree in water and sanitation is the usual route. A plumbing certificate lets you start in a mains crew.
   selfEmployed: false
-  themes: [R, I, S]
   tracks: [ingenierie-architecture, cap-batiment, agronomie-environnement]
   keywords:
     fr: eau potable, forage, pompe, puits, hydraulique, assainissement
@@ -100,7 +97,6 @@
     fr: Étudie la géologie à l'université ou dans une école des mines, en général jusqu'au master ou au diplôme d'ingénieur.
     en: Study geology at university or a school of mines, usually to master's or engineering level.
   selfEmployed: false
-  themes: [I, R]
   tracks: [ingenierie-architecture, lycee-scientifique]
   keywords:
     fr: mines, or, pétrole, roches, bauxite, cuivre, minier, sous-sol
@@ -127,7 +123,6 @@
     fr: Forme-toi en froid et climatisation, à l'école ou en atelier. Apprends à manipuler les gaz en sécurité avant de travailler sans aide.
     en: Train in refrigeration and air conditioning at school or in a workshop. Learn to handle the gases safely before working alone.
   selfEmployed: true
-  themes: [R, I]
   tracks: [apprentissage-atelier, bac-industriel, cap-batiment]
   keywords:
     fr: froid, clim, climatisation, frigo, congélateur, split

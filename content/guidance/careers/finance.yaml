@@ -19,7 +19,6 @@
     fr: Un Bac de gestion mène à un poste d'aide-comptable, un BTS ou une licence à celui de comptable. Ouvrir un cabinet est réglementé.
     en: A business Bac leads to an accounts clerk's job, and a BTS or degree to an accountant's. Opening a practice is regulated.
   selfEmployed: false
-  themes: [C, I]
   tracks: [comptabilite-finance, bac-gestion]
   keywords:
     fr: compta, comptabilité, expert-comptable, auditeur, chiffres, impôts, bilan
@@ -46,7 +45,6 @@
     fr: Prépare un BTS ou une licence en banque ou en gestion. Beaucoup débutent au guichet ou par un stage en agence.
     en: Take a BTS or degree in banking or management. Many start at the counter or with a branch placement.
   selfEmployed: false
-  themes: [E, C, S]
   tracks: [comptabilite-finance, lycee-economique]
   keywords:
     fr: banque, banquier, banquière, argent, caissier, guichet, prêt
@@ -73,7 +71,6 @@
     fr: Les institutions demandent souvent un Bac ou un BTS de gestion, puis te forment. Parler la langue des clients est un vrai atout.
     en: Lenders often ask for a business Bac or BTS, then train you. Speaking your clients' language is a real advantage.
   selfEmployed: false
-  themes: [C, S, E]
   tracks: [comptabilite-finance, bac-gestion, lycee-economique]
   keywords:
     fr: microcrédit, agent de crédit, épargne, tontine, caisse, mobile money
@@ -100,7 +97,6 @@
     fr: Débute en agence avec un BTS ou une licence en assurance, en commerce ou en droit. Devenir courtier exige un agrément.
     en: Start in an agency with a BTS or degree in insurance, business or law. Becoming a broker requires a licence.
   selfEmployed: true
-  themes: [E, C, S]
   tracks: [comptabilite-finance, commerce-logistique, droit-administration]
   keywords:
     fr: assurance, assureur, courtier, mutuelle, contrat, accident
@@ -127,7 +123,6 @@
     fr: Un Bac ou un BTS de secrétariat ou de gestion convient. Les employeurs testent souvent le traitement de texte et le tableur.
     en: A Bac or BTS in office work or business will do. Employers often test word processing and spreadsheets.
   selfEmployed: false
-  themes: [C, S]
   tracks: [bac-gestion, comptabilite-finance]
   keywords:
     fr: secrétaire, secrétariat, bureau, assistante de direction, ressources humaines, RH

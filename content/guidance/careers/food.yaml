@@ -19,7 +19,6 @@
     fr: On débute comme commis après un CAP ou un apprentissage. Avec l'expérience, tu peux devenir chef ou traiteur.
     en: You begin as a kitchen assistant after a CAP or an apprenticeship. With experience you can become a chef or caterer.
   selfEmployed: true
-  themes: [R, A, E]
   tracks: [cuisine-hotellerie]
   keywords:
     fr: chef, cuisine, resto, restaurant, maquis, traiteur, nourriture
@@ -46,7 +45,6 @@
     fr: Apprends au fournil ou en centre de formation. Les gâteaux sur commande permettent de commencer avec peu de matériel.
     en: Learn in a bakery or at a training centre. Cakes to order are a way to start with little equipment.
   selfEmployed: true
-  themes: [R, A, C]
   tracks: [cuisine-hotellerie]
   keywords:
     fr: pain, gâteau, boulangerie, pâtisserie, croissant, four, anniversaire
@@ -73,7 +71,6 @@
     fr: Forme-toi en centre ou en coopérative et maîtrise d'abord un seul produit. Demande les autorisations au service d'hygiène avant de vendre.
     en: Train at a centre or cooperative and master one product first. Ask the food safety office about permits before selling.
   selfEmployed: true
-  themes: [R, E, C]
   tracks: [cuisine-hotellerie, formation-agricole]
   keywords:
     fr: jus, bissap, attiéké, gari, karité, farine, fruits séchés, agroalimentaire
@@ -100,7 +97,6 @@
     fr: Un diplôme d'hôtellerie ou de tourisme et un stage à l'accueil ouvrent la porte. Travaille ton anglais parlé.
     en: A hospitality or tourism qualification and a front-desk placement open the door. Work on your spoken English.
   selfEmployed: false
-  themes: [S, C, E]
   tracks: [cuisine-hotellerie, commerce-logistique]
   keywords:
     fr: hôtel, accueil, hôtesse, réception, tourisme, voyage, guide
@@ -127,7 +123,6 @@
     fr: Vise un BTS ou une licence en agroalimentaire, en biologie ou en chimie, avec un stage en usine.
     en: Aim for a BTS or degree in food science, biology or chemistry, with a factory placement.
   selfEmployed: false
-  themes: [I, C, R]
   tracks: [agronomie-environnement, lycee-scientifique]
   keywords:
     fr: labo, laboratoire, laborantin, chimiste, contrôle, hygiène, usine

@@ -19,7 +19,6 @@
     fr: Il faut un doctorat en médecine et l'inscription à l'Ordre. La chirurgie ou la pédiatrie demandent plusieurs années de plus.
     en: You need a medical degree and registration with the medical council. Surgery or paediatrics takes several more years.
   selfEmployed: true
-  themes: [I, S]
   tracks: [medecine-pharmacie, lycee-scientifique]
   keywords:
     fr: docteur, toubib, hôpital, chirurgien, pédiatre, gynécologue, soigner, médecine
@@ -46,7 +45,6 @@
     fr: Obtiens le diplôme d'État ou la licence en soins infirmiers dans une école agréée, où l'on entre souvent sur concours.
     en: Earn the state diploma or a nursing degree at an approved school, often entered by exam.
   selfEmployed: false
-  themes: [S, I, R]
   tracks: [soins-infirmiers, lycee-scientifique]
   keywords:
     fr: infirmière, piqûre, dispensaire, hôpital, soins, major, clinique
@@ -73,7 +71,6 @@
     fr: La formation se fait en école de santé, avec de nombreux stages en maternité, et mène à un diplôme d'État ou à une licence.
     en: You train at a health school, with many maternity placements, for a state diploma or a degree.
   selfEmployed: false
-  themes: [S, I, R]
   tracks: [soins-infirmiers, lycee-scientifique]
   keywords:
     fr: accouchement, bébé, grossesse, maternité, accoucheuse, naissance
@@ -100,7 +97,6 @@
     fr: Le doctorat en pharmacie mène à l'officine, à l'hôpital ou au laboratoire. Ouvrir une pharmacie exige une autorisation.
     en: A pharmacy degree leads to work in a chemist's, a hospital or a laboratory. Opening a pharmacy requires a licence.
   selfEmployed: true
-  themes: [I, C, S]
   tracks: [medecine-pharmacie, lycee-scientifique]
   keywords:
     fr: pharmacie, médicaments, comprimés, ordonnance, labo, chimie
@@ -127,7 +123,6 @@
     fr: Suis une formation d'aide-soignant ou d'auxiliaire reconnue par l'État. Le titre et le niveau d'entrée changent selon le pays.
     en: Take a state-recognised course for care assistants. The job title and entry level differ by country.
   selfEmployed: false
-  themes: [S, R]
   tracks: [aide-soins-enfance]
   keywords:
     fr: auxiliaire de santé, garde-malade, brancardier, agent de santé, hôpital

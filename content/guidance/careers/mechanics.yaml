@@ -19,7 +19,6 @@
     fr: Entre en apprentissage dans un garage ou prépare un diplôme de mécanique. L'électronique t'aidera sur les véhicules récents.
     en: Become a garage apprentice or take a mechanics certificate. Electronics will help you with newer vehicles.
   selfEmployed: true
-  themes: [R, I]
   tracks: [apprentissage-atelier, bac-industriel]
   keywords:
     fr: mécano, garage, garagiste, voiture, moto, moteur, tracteur
@@ -46,7 +45,6 @@
     fr: Apprends en atelier ou en CAP de construction métallique. Les chantiers industriels demandent souvent une qualification de plus.
     en: Learn in a workshop or on a metalwork CAP. Industrial sites often require a further qualification.
   selfEmployed: true
-  themes: [R, A, C]
   tracks: [apprentissage-atelier, bac-industriel]
   keywords:
     fr: soudure, fer, métal, ferronnier, forgeron, chaudronnier, portail
@@ -73,7 +71,6 @@
     fr: Un Bac industriel ou un BT permet de débuter. Un BTS en maintenance ou en électromécanique donne plus de responsabilités.
     en: An industrial Bac or BT gets you started. A BTS in maintenance or electromechanics brings more responsibility.
   selfEmployed: false
-  themes: [R, I, C]
   tracks: [bac-industriel, ingenierie-architecture]
   keywords:
     fr: usine, machines, électromécanique, industrie, dépannage, engins
@@ -100,7 +97,6 @@
     fr: Il faut le permis poids lourd, passé en auto-école à l'âge fixé par ton pays. En attendant, la mécanique est une bonne préparation.
     en: You need a heavy goods licence from a driving school, at the age your country sets. Until then, mechanics is good preparation.
   selfEmployed: true
-  themes: [R, C]
   tracks: [apprentissage-atelier]
   keywords:
     fr: chauffeur, camion, routier, conduire, permis, transporteur, car, taxi
@@ -127,7 +123,6 @@
     fr: Prépare un BTS ou une licence en transport et logistique, avec un stage chez un transitaire, un distributeur ou une ONG.
     en: Take a BTS or degree in transport and logistics, with a placement at a freight forwarder, a distributor or an NGO.
   selfEmployed: false
-  themes: [C, E, R]
   tracks: [commerce-logistique, bac-gestion]
   keywords:
     fr: logistique, transit, transitaire, port, aéroport, magasinier, livraison, import-export

@@ -19,7 +19,6 @@
     fr: Il faut en général un master en droit, un examen professionnel et un stage en cabinet. Le barreau de ton pays précise les conditions.
     en: You usually need a master's in law, a professional exam and training in a firm. Your country's bar association gives the conditions.
   selfEmployed: true
-  themes: [E, I, S]
   tracks: [droit-administration, lycee-litteraire]
   keywords:
     fr: avocat, juriste, droit, défendre, tribunal, notaire, procès
@@ -46,7 +45,6 @@
     fr: Après des études de droit, souvent jusqu'au master, passe le concours de la magistrature, suivi d'une formation judiciaire.
     en: After law studies, often to master's level, sit the judicial entrance exam, which is followed by judicial training.
   selfEmployed: false
-  themes: [I, E, C]
   tracks: [droit-administration, lycee-litteraire]
   keywords:
     fr: juge, procureur, justice, tribunal, magistrature, greffier, loi
@@ -73,7 +71,6 @@
     fr: On entre surtout par concours, souvent celui d'une école nationale d'administration. Personne n'a le droit de te vendre une place.
     en: Entry is mainly by exam, often for a national school of administration. Nobody has the right to sell you a place.
   selfEmployed: false
-  themes: [C, E, S]
   tracks: [droit-administration, comptabilite-finance, lycee-economique]
   keywords:
     fr: fonctionnaire, ENA, préfet, mairie, diplomate, impôts, trésor, douanier
@@ -100,7 +97,6 @@
     fr: Les concours s'ouvrent avec le BEPC, le Bac ou un diplôme supérieur selon le grade, avec des épreuves physiques et médicales. Fie-toi aux seuls avis officiels.
     en: Entrance exams need the BEPC, the Bac or a degree depending on rank, with fitness and medical tests. Trust official notices only.
   selfEmployed: false
-  themes: [R, S, E]
   tracks: [droit-administration, lycee-litteraire, lycee-scientifique]
   keywords:
     fr: police, gendarmerie, commissaire, enquêteur, sécurité, corps habillés, militaire
@@ -127,7 +123,6 @@
     fr: Le recrutement se fait souvent sur concours, puis en école forestière. Dans plusieurs pays, il comprend une formation militaire.
     en: Recruitment is often by exam, followed by forestry school. In several countries it includes military training.
   selfEmployed: false
-  themes: [R, I, S]
   tracks: [formation-agricole, agronomie-environnement]
   keywords:
     fr: forestier, garde, écogarde, nature, environnement, arbres, parc, animaux sauvages

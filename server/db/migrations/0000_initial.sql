@@ -205,6 +205,59 @@ CREATE TABLE "files" (
 	"discard_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "articles_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"sector" text,
+	"country" text,
+	"deadline" date,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"fr" jsonb NOT NULL,
+	"en" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "path_steps" (
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"edit_times" jsonb NOT NULL,
+	"track_id" text,
+	"title" text NOT NULL,
+	"order" double precision NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "path_steps_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_items" (
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"edit_times" jsonb NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"saved" boolean NOT NULL,
+	CONSTRAINT "saved_items_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sectors" (
+	"id" text PRIMARY KEY NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sectors_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" jsonb NOT NULL,
+	"summary" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vae_checks" (
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"edit_times" jsonb NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "vae_checks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -426,6 +479,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_id_files_id_fk" FOREIGN KEY ("
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_steps" ADD CONSTRAINT "path_steps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vae_checks" ADD CONSTRAINT "vae_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marking_keys" ADD CONSTRAINT "marking_keys_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -469,6 +525,14 @@ CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_school_id_student_number_index" ON "files" USING btree ("school_id","student_number");--> statement-breakpoint
 CREATE INDEX "files_discard_at_index" ON "files" USING btree ("discard_at") WHERE "files"."discard_at" is not null;--> statement-breakpoint
+CREATE INDEX "articles_number_index" ON "articles" USING btree ("number");--> statement-breakpoint
+CREATE INDEX "articles_type_number_index" ON "articles" USING btree ("type","number");--> statement-breakpoint
+CREATE INDEX "articles_words_index" ON "articles" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "articles_sector_deadline_index" ON "articles" USING btree ("sector","deadline") WHERE not withdrawn;--> statement-breakpoint
+CREATE INDEX "guides" ON "articles" USING btree ("id") WHERE "articles"."deadline" is null;--> statement-breakpoint
+CREATE INDEX "path_steps_user_id_seq_index" ON "path_steps" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "saved_items_user_id_seq_index" ON "saved_items" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "vae_checks_user_id_seq_index" ON "vae_checks" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "attempts_user_id_seq_index" ON "attempts" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "reports_kind_created_at_index" ON "reports" USING btree ("kind","created_at") WHERE not resolved;--> statement-breakpoint
