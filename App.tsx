@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Appearance from './src/components/Appearance';
 import ErrorBoundary from './src/components/ErrorBoundary';
@@ -29,10 +30,12 @@ function Started(parts: PhoneParts): ReactNode {
 
 export default function App(parts: PhoneParts): ReactNode {
   return (
-    <SafeAreaProvider>
-      <ErrorBoundary>
-        <Started {...parts} />
-      </ErrorBoundary>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ErrorBoundary>
+          <Started {...parts} />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -14,6 +14,7 @@ import type { TabRoutes } from './routes';
 
 const icons: Record<keyof TabRoutes, IconName> = {
   Learn: 'bookOpen',
+  Guidance: 'compass',
   School: 'idCard',
   Children: 'users',
   Chat: 'messageCircle',

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useTracks } from '../hooks/queries/useGuidance';
 import { useUser } from '../hooks/useAccount';
 import ChatScreen from '../screens/chat/ChatScreen';
+import GuidanceScreen from '../screens/guidance/GuidanceScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import MeScreen from '../screens/me/MeScreen';
 import ChildrenScreen from '../screens/school/ChildrenScreen';
@@ -13,10 +15,13 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export default function Tabs(): ReactNode {
   const isParent = useUser().role === 'parent';
+  // Fetched once, right after signing in, so that the questionnaire never needs a connection.
+  useTracks(Infinity);
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {isParent && <Tab.Screen name="Children" component={ChildrenScreen} />}
       <Tab.Screen name="Learn" component={HomeScreen} />
+      <Tab.Screen name="Guidance" component={GuidanceScreen} />
       {!isParent && <Tab.Screen name="School" component={StudentAreaScreen} />}
       <Tab.Screen name="Chat" component={ChatScreen} />
       <Tab.Screen name="Me" component={MeScreen} />

@@ -1,6 +1,15 @@
 import BlockedScreen from '../screens/chat/BlockedScreen';
 import GroupScreen from '../screens/chat/GroupScreen';
 import ThreadScreen from '../screens/chat/ThreadScreen';
+import BrowserScreen from '../screens/guidance/BrowserScreen';
+import OpportunitiesScreen from '../screens/guidance/OpportunitiesScreen';
+import OpportunityScreen from '../screens/guidance/OpportunityScreen';
+import PathScreen from '../screens/guidance/PathScreen';
+import QuestionnaireScreen from '../screens/guidance/QuestionnaireScreen';
+import SavedScreen from '../screens/guidance/SavedScreen';
+import SectorsScreen from '../screens/guidance/SectorsScreen';
+import TrackScreen from '../screens/guidance/TrackScreen';
+import TracksScreen from '../screens/guidance/TracksScreen';
 import AttemptsScreen from '../screens/learning/AttemptsScreen';
 import CatalogueScreen from '../screens/learning/CatalogueScreen';
 import LessonScreen from '../screens/learning/LessonScreen';
@@ -51,4 +60,13 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Group: GroupScreen,
   Blocked: BlockedScreen,
   Tutoring: TutoringScreen,
+  Questionnaire: QuestionnaireScreen,
+  Tracks: TracksScreen,
+  Track: TrackScreen,
+  Path: PathScreen,
+  Sectors: SectorsScreen,
+  Opportunities: OpportunitiesScreen,
+  Opportunity: OpportunityScreen,
+  Saved: SavedScreen,
+  Browser: BrowserScreen,
 };

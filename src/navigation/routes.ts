@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ModuleFilter } from '../../contract/api/modules';
+import type { OpportunityType } from '../../contract/guidance';
 import type { ProfileDraft } from '../utils/schooling';
 
 export type TabRoutes = {
   Learn: undefined;
+  Guidance: undefined;
   School: undefined;
   Children: undefined;
   Chat: undefined;
@@ -44,6 +46,16 @@ export type StackRoutes = {
   Group: { threadId: string };
   Blocked: undefined;
   Tutoring: { moduleId: string };
+
+  Questionnaire: undefined;
+  Tracks: undefined;
+  Track: { id: string };
+  Path: undefined;
+  Sectors: undefined;
+  Opportunities: { type: Exclude<OpportunityType, 'vae'>; sector?: string };
+  Opportunity: { id: string };
+  Saved: undefined;
+  Browser: { url: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

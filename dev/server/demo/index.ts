@@ -7,6 +7,7 @@ import { confirmLink, requestLink } from '../../../server/schools/links';
 import { addChild, issueChildLinkCode } from '../../../server/schools/parents';
 import { createSchool } from '../../../server/schools/schools';
 import { offerSlot } from '../../../server/tutoring/bookings';
+import { seedOffers } from './offers';
 import { demoUsers, seedPeople, type DemoPeople } from './people';
 import { DEMO_STUDENT_NUMBER, demoSchool, DemoSchoolPlatform } from './schoolPlatform';
 
@@ -42,6 +43,7 @@ export async function seedDemo(ctx: Context, serverUrl: string): Promise<void> {
     const people = await seedPeople(tx);
     await seedSchool(tx, people);
     await seedSlots(tx, people);
+    await seedOffers(tx);
   });
   const platform = await DemoSchoolPlatform.connect(ctx, serverUrl);
   await platform.sendSampleRecords(DEMO_STUDENT_NUMBER, demoUsers.pupil.name);

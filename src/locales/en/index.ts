@@ -3,10 +3,23 @@ import account from './account.json';
 import chat from './chat.json';
 import common from './common.json';
 import files from './files.json';
+import guidance from './guidance.json';
 import home from './home.json';
 import learning from './learning.json';
 import me from './me.json';
 import money from './money.json';
 import school from './school.json';
 
-export default { account, chat, common, errors, files, home, learning, me, money, school };
+export default {
+  account,
+  chat,
+  common,
+  errors,
+  files,
+  guidance,
+  home,
+  learning,
+  me,
+  money,
+  school,
+};

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Module, ModuleFilter } from '../../../contract/api/modules';
 import { hasCode } from '../../../contract/errors';
 import { catalogueWords, filterCatalogue } from '../../../contract/rules/catalogue';
-import EmptyState from '../../components/EmptyState';
 import ModuleCard from '../../components/ModuleCard';
+import NoResult from '../../components/NoResult';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
@@ -56,14 +56,7 @@ export default function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): Re
             />
           </Stack>
         }
-        empty={
-          <EmptyState
-            icon="searchX"
-            title={t('common.noResult')}
-            hint={t('common.noResultHint')}
-            action={{ label: t('common.clearFilters'), onPress: clear }}
-          />
-        }
+        empty={<NoResult onClear={clear} />}
       >
         {module => <ModuleCard module={module} />}
       </PagedList>

@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { space, TOUCH_TARGET } from '../../theme';
+import Icon from '../Icon';
+
+interface Drag {
+  from: number;
+  to: number;
+  offset: number;
+  height: number;
+}
+
+/** The place whose middle the dragged row has passed. */
+function placeAt(heights: number[], from: number, offset: number): number {
+  'worklet';
+  const direction = offset < 0 ? -1 : 1;
+  let place = from;
+  let left = Math.abs(offset);
+  while (left > (heights[place + direction] ?? Infinity) / 2) {
+    place += direction;
+    left -= heights[place] ?? 0;
+  }
+  return place;
+}
+
+interface RowProps {
+  index: number;
+  heights: number[];
+  drag: SharedValue<Drag | null>;
+  onHeight(height: number): void;
+  onMove(from: number, to: number): void;
+  children(handle: ReactNode): ReactNode;
+}
+
+function SortableRow({ index, heights, drag, onHeight, onMove, children }: RowProps): ReactNode {
+  const pan = usePanGesture({
+    minDistance: 0,
+    onUpdate: ({ translationY: offset }) => {
+      'worklet';
+      drag.set({
+        from: index,
+        to: placeAt(heights, index, offset),
+        offset,
+        height: heights[index] ?? 0,
+      });
+    },
+    onFinalize: () => {
+      'worklet';
+      const dropped = drag.get();
+      if (dropped) scheduleOnRN(onMove, dropped.from, dropped.to);
+      drag.set(null);
+    },
+  });
+
+  const moving = useAnimatedStyle(() => {
+    const { from = -1, to = -1, offset = 0, height = 0 } = drag.get() ?? {};
+    const giveWay =
+      from < index && index <= to ? -height : to <= index && index < from ? height : 0;
+    return {
+      zIndex: index === from ? 1 : 0,
+      transform: [{ translateY: index === from ? offset : giveWay }],
+    };
+  });
+
+  return (
+    <Animated.View
+      style={[styles.row, moving]}
+      onLayout={event => onHeight(event.nativeEvent.layout.height)}
+    >
+      {children(
+        <GestureDetector gesture={pan}>
+          <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
+            <Icon name="gripVertical" color="muted" />
+          </View>
+        </GestureDetector>,
+      )}
+    </Animated.View>
+  );
+}
+
+interface Props<Item> {
+  items: Item[];
+  onMove(from: number, to: number): void;
+  children(item: Item, index: number, handle: ReactNode): ReactNode;
+}
+
+/** Rows of any height, reordered by dragging their handles. */
+export default function Sortable<Item extends { id: string }>({
+  items,
+  onMove,
+  children,
+}: Props<Item>): ReactNode {
+  const drag = useSharedValue<Drag | null>(null);
+  const [measured, setMeasured] = useState<Record<string, number>>({});
+  const heights = items.map(({ id }) => measured[id] ?? 0);
+  return (
+    <View>
+      {items.map((item, index) => (
+        <SortableRow
+          key={item.id}
+          index={index}
+          heights={heights}
+          drag={drag}
+          onMove={onMove}
+          onHeight={height => setMeasured(known => ({ ...known, [item.id]: height }))}
+        >
+          {handle => children(item, index, handle)}
+        </SortableRow>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs },
+  handle: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Track } from '../../../contract/api/guidance';
+import { examName } from '../../../contract/countries';
+import Card from '../../components/Card';
+import Pill from '../../components/Pill';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useUser } from '../../hooks/useAccount';
+
+export function TrackPills({ kind, after, length }: Track): ReactNode {
+  const { t } = useTranslation();
+  const { country } = useUser();
+  return (
+    <Stack row wrap gap="xs">
+      <Pill tone="info" label={t(`guidance.tracks.kinds.${kind}`)} />
+      <Pill label={t('guidance.tracks.after', { exam: examName(after, country) })} />
+      <Pill icon="clock" label={length} />
+    </Stack>
+  );
+}
+
+export default function TrackCard({ track, reason }: { track: Track; reason?: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card look="cream" onPress={() => navigation.navigate('Track', { id: track.id })}>
+      <Text variant="heading">{track.title}</Text>
+      <Text variant="caption">{reason ?? track.summary}</Text>
+      <TrackPills {...track} />
+    </Card>
+  );
+}
