@@ -1,6 +1,6 @@
 import type { User } from '../api/accounts';
 import type { Track } from '../api/guidance';
-import { interestThemes, type InterestTheme } from '../guidance';
+import { interestThemes, trackKinds, type InterestTheme } from '../guidance';
 import { gradeOfExam } from '../schooling';
 import { sum } from './numbers';
 
@@ -31,7 +31,7 @@ const SUGGESTIONS = 3;
 const themeWeights = [3, 2, 1];
 
 /** The best fits at a crossroads, each with the themes that the user likes in it. */
-export function suggestTracks<T extends Pick<Track, 'after' | 'themes'>>(
+export function suggestTracks<T extends Pick<Track, 'after' | 'kind' | 'themes'>>(
   tracks: readonly T[],
   interests: Interests,
   after: Track['after'],
@@ -39,15 +39,23 @@ export function suggestTracks<T extends Pick<Track, 'after' | 'themes'>>(
   const fit = ({ themes }: T): number =>
     sum(themes.map((theme, place) => interests[theme] * (themeWeights[place] ?? 0))) /
     sum(themeWeights.slice(0, themes.length));
-  return tracks
-    .filter(track => track.after === after)
-    .sort((a, b) => fit(b) - fit(a))
-    .slice(0, SUGGESTIONS)
-    .map(track => ({
-      track,
-      because: track.themes
-        .filter(theme => interests[theme] > 0)
-        .sort((a, b) => interests[b] - interests[a])
-        .slice(0, 2),
-    }));
+
+  // Ties go to variety, so that someone with no preference yet sees different kinds of school.
+  const chosen: T[] = [];
+  const likeness = ({ kind, themes }: T): number =>
+    sum(chosen.map(other => Number(other.kind === kind) + Number(other.themes[0] === themes[0])));
+  const kindRank = ({ kind }: T): number => trackKinds.indexOf(kind);
+  const left = tracks.filter(track => track.after === after);
+  while (chosen.length < SUGGESTIONS && left.length > 0) {
+    left.sort((a, b) => fit(b) - fit(a) || likeness(a) - likeness(b) || kindRank(a) - kindRank(b));
+    chosen.push(...left.splice(0, 1));
+  }
+
+  return chosen.map(track => ({
+    track,
+    because: track.themes
+      .filter(theme => interests[theme] > 0)
+      .sort((a, b) => interests[b] - interests[a])
+      .slice(0, 2),
+  }));
 }

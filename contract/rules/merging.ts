@@ -16,18 +16,27 @@ export function laterFields<Fields extends object>(
   };
 }
 
+interface Clocks {
+  sentAt: number;
+  receivedAt: number;
+  notBefore: number;
+  /** Work whose time can't be true is taken to have been done since then. */
+  signedInAt?: number;
+}
+
 /**
  * Moves a phone's times onto the server's clock. A phone's work stays in the order that it was
  * done, and out of the future, even if its date was changed on the way.
  */
 export function correctTimes(
   times: readonly number[],
-  { sentAt, receivedAt, notBefore }: { sentAt: number; receivedAt: number; notBefore: number },
+  { sentAt, receivedAt, notBefore, signedInAt = notBefore }: Clocks,
 ): number[] {
   let floor = Math.min(notBefore, receivedAt);
   return times.map(time => {
-    // A time after the sending was read from a date that has since been turned back.
-    if (time <= sentAt) floor = Math.max(floor, time + receivedAt - sentAt);
+    const corrected = time + receivedAt - sentAt;
+    const dateHasChanged = corrected < floor || corrected > receivedAt;
+    floor = dateHasChanged ? Math.max(floor, Math.min(signedInAt, receivedAt)) : corrected;
     return floor;
   });
 }

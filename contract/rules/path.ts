@@ -3,9 +3,10 @@ import type { WorkOf } from '../api/sync';
 
 export type StepEdit = Omit<WorkOf<'pathStep'>, 'kind'>;
 
+/** After a sign-out, unsent edits outlive their steps, which have no title until the next sync. */
 export function orderedSteps(steps: readonly PathStep[]): PathStep[] {
   return steps
-    .filter(step => !step.deleted)
+    .filter(step => step.title && !step.deleted)
     .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
 }
 
@@ -31,6 +32,11 @@ export function tryTrack(
     path,
     steps.map((title, index) => ({ id: `${id}.${index + 1}`, trackId: id, title })),
   );
+}
+
+/** The tick goes too, so that a track tried again starts afresh. */
+export function removeStep({ id }: Pick<PathStep, 'id'>): StepEdit[] {
+  return [{ id, fields: { deleted: true, done: false } }];
 }
 
 /** Edits the moved step alone, unless there is no room left between its new neighbours. */

@@ -1,6 +1,6 @@
 import type { Opportunity } from '../../contract/api/guidance';
 import type { StepEdit } from '../../contract/rules/path';
-import { Account } from './account';
+import type { Account } from './account';
 
 export async function editPath(account: Account, edits: StepEdit[]): Promise<void> {
   await Promise.all(

@@ -6,7 +6,7 @@ summary:
   en: You learn mechanics, welding, carpentry, refrigeration or phone repair from a skilled artisan, sometimes with classes at a centre.
 after: BEPC
 kind: apprenticeship
-themes: [R, I, E]
+themes: [R, C, I]
 suits:
   fr: Tu retiens mieux en faisant qu'en écoutant, et tu aimerais avoir un jour ton propre atelier.
   en: You learn better by doing than by listening, and would like your own workshop one day.

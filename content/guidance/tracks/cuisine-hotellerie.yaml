@@ -6,7 +6,7 @@ summary:
   en: You train in cooking, baking, processing local produce or welcoming guests, at school and on placement.
 after: BEPC
 kind: technical
-themes: [S, R, A]
+themes: [R, A, S]
 suits:
   fr: Tu aimes recevoir et faire plaisir, et tu gardes ton calme quand tout le monde est pressé.
   en: You like hosting and pleasing people, and you stay calm when everyone is in a hurry.

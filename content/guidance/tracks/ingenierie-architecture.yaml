@@ -6,7 +6,7 @@ summary:
   en: From an industrial BTS to an engineering or architecture degree, you learn to design buildings, machines and water or power networks.
 after: BAC
 kind: university
-themes: [R, I]
+themes: [R, I, A]
 suits:
   fr: Devant une route inondée ou une coupure de courant, tu imagines déjà une solution. Les calculs ne te découragent pas.
   en: Faced with a flooded road or a power cut, you are already thinking of a fix. Calculations do not put you off.

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { findRepeats, problemAt, type Passage, type Problem } from '../problems';
 import { readYaml, type YamlFile } from '../yamlFile';
 import {
@@ -84,6 +84,12 @@ export function readGuidance(
   problems.push(
     ...deadEnds.map(file => problemAt(file.placeOf(), 'No career names this track')),
     ...findRepeats('id', sectorFiles.flatMap(listedIds)),
+    ...findRepeats(
+      'id',
+      vaeFiles.flatMap(({ value, placeOf }) =>
+        value.items.map(({ id }, index) => ({ ...placeOf('items', index, 'id'), text: id })),
+      ),
+    ),
     ...findRepeats('id', [
       ...[...trackFiles, ...abroadFiles, ...vaeFiles].map(file => ({
         ...file.placeOf(),

@@ -35,15 +35,21 @@ interface RowProps {
   heights: number[];
   drag: SharedValue<Drag | null>;
   onHeight(height: number): void;
-  onMove(from: number, to: number): void;
+  onMove(from: number, to: number): Promise<void>;
   children(handle: ReactNode): ReactNode;
 }
 
 function SortableRow({ index, heights, drag, onHeight, onMove, children }: RowProps): ReactNode {
+  // The rows stay as they were dropped until the new order is there to take over.
+  const drop = (to: number): void => void onMove(index, to).finally(() => drag.set(null));
+
   const pan = usePanGesture({
+    // Starts before a scroll view around it can.
     minDistance: 0,
     onUpdate: ({ translationY: offset }) => {
       'worklet';
+      const anotherIsHeld = (drag.get()?.from ?? index) !== index;
+      if (anotherIsHeld) return;
       drag.set({
         from: index,
         to: placeAt(heights, index, offset),
@@ -51,11 +57,11 @@ function SortableRow({ index, heights, drag, onHeight, onMove, children }: RowPr
         height: heights[index] ?? 0,
       });
     },
-    onFinalize: () => {
+    onFinalize: ({ canceled }) => {
       'worklet';
-      const dropped = drag.get();
-      if (dropped) scheduleOnRN(onMove, dropped.from, dropped.to);
-      drag.set(null);
+      const held = drag.get();
+      if (held?.from === index && !canceled) scheduleOnRN(drop, held.to);
+      else drag.set(null);
     },
   });
 
@@ -64,7 +70,8 @@ function SortableRow({ index, heights, drag, onHeight, onMove, children }: RowPr
     const giveWay =
       from < index && index <= to ? -height : to <= index && index < from ? height : 0;
     return {
-      zIndex: index === from ? 1 : 0,
+      // Raising the row by zIndex would detach its native view, which cancels the gesture.
+      opacity: from < 0 || index === from ? 1 : 0.45,
       transform: [{ translateY: index === from ? offset : giveWay }],
     };
   });
@@ -87,7 +94,7 @@ function SortableRow({ index, heights, drag, onHeight, onMove, children }: RowPr
 
 interface Props<Item> {
   items: Item[];
-  onMove(from: number, to: number): void;
+  onMove(from: number, to: number): Promise<void>;
   children(item: Item, index: number, handle: ReactNode): ReactNode;
 }
 

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
+import type { PathStep } from '../../../contract/api/guidance';
 import { Failure } from '../../../contract/errors';
 import { limits } from '../../../contract/limits';
-import { appendSteps, moveStep } from '../../../contract/rules/path';
+import { appendSteps, moveStep, removeStep } from '../../../contract/rules/path';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
+import ConfirmSheet from '../../components/ConfirmSheet';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import PromptSheet from '../../components/PromptSheet';
@@ -15,6 +17,7 @@ import Sortable from '../../components/Sortable';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useTracks } from '../../hooks/queries/useGuidance';
+import { showFailure } from '../../hooks/useAction';
 import { usePath } from '../../hooks/usePath';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
@@ -26,12 +29,14 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
   const tracks = useTracks().data?.items;
   const [adding, setAdding] = useState(false);
   const [arranging, setArranging] = useState(false);
-  const move = (from: number, to: number): void => edit(moveStep(path, from, to));
+  const [removing, setRemoving] = useState<PathStep>();
+  const move = (from: number, to: number): Promise<void> =>
+    edit(moveStep(path, from, to)).catch(showFailure);
 
   async function add(title: string): Promise<void> {
     if (title.length > limits.stepLength)
       throw new Failure('step_too_long', { limit: limits.stepLength });
-    edit(appendSteps(path, [{ id: newId(), trackId: null, title }]));
+    await edit(appendSteps(path, [{ id: newId(), trackId: null, title }]));
   }
 
   return (
@@ -76,7 +81,7 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
                 <CheckRow
                   label={title}
                   checked={done}
-                  onChange={checked => edit([{ id, fields: { done: checked } }])}
+                  onChange={checked => edit([{ id, fields: { done: checked } }]).catch(showFailure)}
                 />
                 {trackId && (
                   <Text variant="tag" color="muted">
@@ -103,7 +108,7 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
                 <IconButton
                   icon="trash2"
                   label={t('common.removeNamed', { name: title })}
-                  onPress={() => edit([{ id, fields: { deleted: true, done: false } }])}
+                  onPress={() => setRemoving(path[index])}
                 />
               </Stack>
             )}
@@ -116,6 +121,16 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
           label={t('guidance.path.step')}
           onSubmit={add}
           onClose={() => setAdding(false)}
+        />
+      )}
+      {removing && (
+        <ConfirmSheet
+          destructive
+          title={t('guidance.path.remove')}
+          message={removing.title}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => edit(removeStep(removing))}
+          onClose={() => setRemoving(undefined)}
         />
       )}
     </Screen>

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
-import { useRecords } from '../../hooks/useAccount';
+import { useAccount, useRecords } from '../../hooks/useAccount';
+import { showFailure } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
+import { setSaved } from '../../services/guidance';
 
 export default function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
   const { t } = useTranslation();
+  const account = useAccount();
   const items = Object.values(useRecords('savedItems')).filter(item => item.saved);
   return (
     <Screen title={t('guidance.saved.title')}>
@@ -25,6 +29,13 @@ export default function SavedScreen({ navigation }: ScreenProps<'Saved'>): React
               key={id}
               title={title}
               detail={t(`guidance.types.${type}`)}
+              action={
+                <IconButton
+                  icon="x"
+                  label={t('common.removeNamed', { name: title })}
+                  onPress={() => setSaved(account, { id, title, type }, false).catch(showFailure)}
+                />
+              }
               onPress={() => navigation.navigate('Opportunity', { id })}
             />
           ))}

@@ -22,11 +22,15 @@ export function TrackPills({ kind, after, length }: Track): ReactNode {
 }
 
 export default function TrackCard({ track, reason }: { track: Track; reason?: string }): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card look="cream" onPress={() => navigation.navigate('Track', { id: track.id })}>
       <Text variant="heading">{track.title}</Text>
       <Text variant="caption">{reason ?? track.summary}</Text>
+      {reason && (
+        <Text variant="caption">{t('guidance.quiz.firstStep', { step: track.steps[0] })}</Text>
+      )}
       <TrackPills {...track} />
     </Card>
   );

@@ -11,6 +11,7 @@ import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { narrow } from '../../hooks/queries/loading';
 import { useTracks } from '../../hooks/queries/useGuidance';
+import { showFailure } from '../../hooks/useAction';
 import { usePath } from '../../hooks/usePath';
 import type { ScreenProps } from '../../navigation/routes';
 import GuideSections from './GuideSections';
@@ -30,8 +31,7 @@ export default function TrackScreen({ route, navigation }: ScreenProps<'Track'>)
 
   const additions = tryTrack(path, track);
   function openPath(): void {
-    editPath(additions);
-    navigation.navigate('Path');
+    editPath(additions).then(() => navigation.navigate('Path'), showFailure);
   }
 
   return (
