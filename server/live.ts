@@ -27,13 +27,27 @@ export async function openLive(
   const lent = new WeakSet<pg.PoolClient>();
   pool.on('acquire', client => lent.add(client));
   pool.on('release', (_, client) => lent.delete(client));
-  pool.on('connect', client =>
-    client.once('error', () => setImmediate(() => lent.has(client) && client.release(true))),
-  );
+  let eventsLost = false;
+  pool.on('connect', client => {
+    client.once('error', () => {
+      eventsLost ||= lent.has(client);
+      setImmediate(() => lent.has(client) && client.release(true));
+    });
+    // The adapter's own heartbeat shows within seconds that fan-out works again.
+    client.on('notification', () => {
+      if (eventsLost) live.emit('threads:changed');
+      eventsLost = false;
+    });
+  });
   await pool.query('select');
 
   const live: Live = new Server({
-    adapter: createAdapter(pool, { errorHandler: err => log.warn({ err }, 'Chat fan-out failed') }),
+    adapter: createAdapter(pool, {
+      errorHandler(err) {
+        eventsLost = true;
+        log.warn({ err }, 'Chat fan-out failed');
+      },
+    }),
     // Without polling, no request needs to reach the same process twice.
     transports: ['websocket'],
     // Each ping wakes the phone's radio and spends its data.

@@ -7,7 +7,7 @@ import { blocks, members, type ThreadRow } from '../db/schema/chat';
 import { staff } from '../db/schema/staff';
 import { staffRoom } from '../live';
 
-/** The rooms of everyone who may hear a message in this thread right now. */
+/** The rooms of the phones that may hear a message in this thread right now. */
 export async function audienceOf(
   ctx: Context,
   thread: ThreadRow,
@@ -21,24 +21,26 @@ export async function audienceOf(
           .where(and(eq(blocks.userId, members.userId), eq(blocks.blockedId, senderId))),
       )
     : sql`false`;
+  const phones = await ctx.db
+    .select({ id: sessions.id })
+    .from(members)
+    .innerJoin(sessions, eq(sessions.userId, members.userId))
+    .where(and(eq(members.threadId, thread.id), not(blocksSender)));
+  return phones.map(({ id }) => id);
+}
+
+/** Has the consoles that show this thread draw it again. No text goes, as a socket outlives its cookie. */
+export async function alertStaff(ctx: Context, thread: ThreadRow): Promise<void> {
   const onDuty =
     thread.kind === 'support'
       ? ne(staff.role, 'tutor')
       : thread.staffId && eq(staff.id, thread.staffId);
-  const [phones, desks] = await Promise.all([
-    ctx.db
-      .select({ id: sessions.id })
-      .from(members)
-      .innerJoin(sessions, eq(sessions.userId, members.userId))
-      .where(and(eq(members.threadId, thread.id), not(blocksSender))),
-    onDuty
-      ? ctx.db
-          .select()
-          .from(staff)
-          .where(and(onDuty, eq(staff.active, true)))
-      : [],
-  ]);
-  return [...phones.map(({ id }) => id), ...desks.map(staffRoom)];
+  if (!onDuty) return;
+  const desks = await ctx.db
+    .select()
+    .from(staff)
+    .where(and(onDuty, eq(staff.active, true)));
+  afterCommit(ctx, () => emitTo(ctx, desks.map(staffRoom), 'threads:changed'));
 }
 
 export function emitTo<Event extends keyof ServerEvents>(

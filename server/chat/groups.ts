@@ -1,11 +1,13 @@
-import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, notExists, sql, type SQL } from 'drizzle-orm';
 import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import { cleanCode, firstName } from '../../contract/rules/text';
-import type { Context } from '../context';
+import { lockUser } from '../accounts/users';
+import { inTransaction, type Context } from '../context';
 import { one } from '../db/rows';
 import { users } from '../db/schema/accounts';
 import { members, threads, type ThreadRow } from '../db/schema/chat';
+import { reports } from '../db/schema/reports';
 import { schoolLinks, schools } from '../db/schema/schools';
 import { isLinked } from '../schools/student';
 import { randomCode } from '../secrets';
@@ -19,21 +21,22 @@ async function checkRoomForGroup(ctx: Context, userId: string): Promise<void> {
     throw new Failure('too_many_groups', { limit: limits.threadsPerUser });
 }
 
+/** Locks come in one order: the user, their school link, then groups by id. */
 function lockGroup(tx: Context, which: SQL): Promise<ThreadRow[]> {
   return tx.db
     .select()
     .from(threads)
     .where(and(which, eq(threads.kind, 'group')))
+    .orderBy(threads.id)
     .for('no key update');
 }
 
-export async function createGroup(
-  ctx: Context,
-  ownerId: string,
-  title: string,
-): Promise<ThreadRow> {
-  await checkRoomForGroup(ctx, ownerId);
-  return openThread(ctx, { kind: 'group', ownerId, title, code: newGroupCode() }).then(one);
+export function createGroup(ctx: Context, ownerId: string, title: string): Promise<ThreadRow> {
+  return inTransaction(ctx, async tx => {
+    await lockUser(tx, ownerId);
+    await checkRoomForGroup(tx, ownerId);
+    return openThread(tx, { kind: 'group', ownerId, title, code: newGroupCode() }).then(one);
+  });
 }
 
 async function admit(tx: Context, group: ThreadRow, userId: string): Promise<ThreadRow> {
@@ -50,6 +53,7 @@ export async function joinByCode(
   userId: string,
   typedCode: string,
 ): Promise<ThreadRow> {
+  await lockUser(tx, userId);
   const [group] = await lockGroup(tx, eq(threads.code, cleanCode(typedCode)));
   if (!group) throw new Failure('group_not_found');
   return admit(tx, group, userId);
@@ -84,6 +88,13 @@ export async function joinSchoolGroup(
   userId: string,
   schoolId: string,
 ): Promise<ThreadRow> {
+  await lockUser(tx, userId);
+  // A link that ends meanwhile either stops this, or waits and takes the new member with it.
+  await tx.db
+    .select()
+    .from(schoolLinks)
+    .where(and(eq(schoolLinks.userId, userId), eq(schoolLinks.schoolId, schoolId)))
+    .for('share');
   const { name } = await confirmedSchools(tx, userId, eq(schools.id, schoolId)).then(one);
   await tx.db
     .insert(threads)
@@ -106,6 +117,13 @@ export function byFirstName(people: { id: string; name: string }[]): typeof peop
   return people.map(({ id, name }) => ({ id, name: firstName(name) }));
 }
 
+/** With a report waiting, it is only shut: emptying a group must not erase the evidence. */
+async function endGroup(tx: Context, id: string): Promise<void> {
+  if (await tx.db.$count(reports, and(eq(reports.threadId, id), not(reports.resolved))))
+    await tx.db.update(threads).set({ ownerId: null, code: null }).where(eq(threads.id, id));
+  else await tx.db.delete(threads).where(eq(threads.id, id));
+}
+
 /** A group passes to its oldest member when its creator leaves, and ends with its last one. */
 export async function leaveGroups(tx: Context, userId: string, which: SQL): Promise<void> {
   const joined = inArray(
@@ -115,7 +133,7 @@ export async function leaveGroups(tx: Context, userId: string, which: SQL): Prom
   for (const group of await lockGroup(tx, sql`${and(which, joined)}`)) {
     await tx.db.delete(members).where(isMember(group.id, userId));
     const [heir] = await membersOf(tx, group.id);
-    if (!heir) await tx.db.delete(threads).where(eq(threads.id, group.id));
+    if (!heir) await endGroup(tx, group.id);
     else if (group.ownerId === userId)
       await tx.db.update(threads).set({ ownerId: heir.id }).where(eq(threads.id, group.id));
   }

@@ -16,7 +16,7 @@ import { inspectUpload } from '../files/inspect';
 import { keepFiles, storeUpload } from '../files/storage';
 import { parseInput } from '../http/errors';
 import { newestFirst, pageOf, type Page } from '../http/paging';
-import { audienceOf, emitTo } from './audience';
+import { alertStaff, audienceOf, emitTo } from './audience';
 import { isMember, threadOfMember } from './threads';
 
 type Draft = MessageSend & { fileKey?: string };
@@ -31,6 +31,9 @@ function post(ctx: Context, author: Author, mayWrite: SQL, draft: Draft): Promis
       .where(and(eq(threads.id, draft.threadId), mayWrite))
       .for('no key update')
       .then(one);
+    // The statement above saw the members as they were before it waited for the lock.
+    if (author.senderId && thread.kind === 'group')
+      await threadOfMember(tx, thread.id, author.senderId);
     const [posted] = await tx.db
       .insert(messages)
       .values({ ...draft, ...author, seq: thread.lastSeq + 1, sentAt: tx.now() })
@@ -49,6 +52,7 @@ function post(ctx: Context, author: Author, mayWrite: SQL, draft: Draft): Promis
     if (draft.fileKey) await keepFiles(tx, [draft.fileKey]);
     const audience = await audienceOf(tx, thread, author.senderId);
     afterCommit(tx, () => emitTo(ctx, audience, 'message:new', message.parse(posted)));
+    await alertStaff(tx, thread);
     return posted;
   });
 }
@@ -56,14 +60,15 @@ function post(ctx: Context, author: Author, mayWrite: SQL, draft: Draft): Promis
 async function sentBefore(
   tx: Context,
   author: Author,
-  { threadId, id }: Draft,
+  { threadId, id, body }: Draft,
 ): Promise<MessageRow> {
   const earlier = await tx.db
     .select()
     .from(messages)
     .where(and(eq(messages.threadId, threadId), eq(messages.id, id)))
     .then(one);
-  if (earlier.senderId !== author.senderId) throw new Failure('request_id_taken');
+  if (earlier.senderId !== author.senderId || earlier.body !== body)
+    throw new Failure('request_id_taken');
   return earlier;
 }
 

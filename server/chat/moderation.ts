@@ -8,7 +8,7 @@ import { files } from '../db/schema/files';
 import type { ReportRow } from '../db/schema/reports';
 import { discardFiles } from '../files/storage';
 import { fileReport } from '../reports';
-import { announceChange, audienceOf, emitTo } from './audience';
+import { alertStaff, announceChange, audienceOf, emitTo } from './audience';
 import { threadOfMember } from './threads';
 
 const CONTEXT = 3;
@@ -64,5 +64,6 @@ export async function removeMessage(
     .then(one);
   const audience = await audienceOf(tx, thread, null);
   afterCommit(tx, () => emitTo(tx, audience, 'threads:changed'));
+  await alertStaff(tx, thread);
   return removed;
 }

@@ -52,7 +52,11 @@ function serveUser(
   handle('thread:read', threadRead, (user, { threadId, seq }) =>
     markRead(ctx, user.id, threadId, seq).then(sendUnread),
   );
-  sendUnread().catch((error: unknown) => asFailure(error, ctx.log));
+
+  const recount = (): void =>
+    void sendUnread().catch((error: unknown) => asFailure(error, ctx.log));
+  socket.onAnyOutgoing(event => event === 'threads:changed' && recount());
+  recount();
 }
 
 /** A token is checked when the socket opens. From then on its sign-in counts, not its expiry. */

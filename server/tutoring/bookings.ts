@@ -3,6 +3,7 @@ import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import { DAY, MINUTE } from '../../contract/time';
 import { lockUser, updateUser } from '../accounts/users';
+import { alertStaff } from '../chat/audience';
 import { openThread } from '../chat/threads';
 import { fromNow, type Context } from '../context';
 import { one } from '../db/rows';
@@ -73,8 +74,10 @@ export async function bookSlot(tx: Context, userId: string, slotId: string): Pro
   const slot = await tx.db.select().from(slots).where(eq(slots.id, slotId)).for('update').then(one);
   const { moduleId, tutorId } = slot;
   await requireEnrolment(tx, userId, moduleId);
+  const tutor = await tx.db.select().from(staff).where(eq(staff.id, tutorId)).then(one);
   if (slot.bookedBy !== userId) {
-    if (slot.bookedBy || slot.startsAt <= tx.now()) throw new Failure('slot_taken');
+    const offered = tutor.active && tutor.role === 'tutor' && slot.startsAt > tx.now();
+    if (slot.bookedBy || !offered) throw new Failure('slot_taken');
     const upcoming = await tx.db.$count(
       slots,
       and(eq(slots.bookedBy, userId), gt(slots.startsAt, tx.now())),
@@ -84,10 +87,9 @@ export async function bookSlot(tx: Context, userId: string, slotId: string): Pro
     await tx.db.update(slots).set({ bookedBy: userId }).where(eq(slots.id, slotId));
   }
 
-  const tutor = await tx.db.select().from(staff).where(eq(staff.id, tutorId)).then(one);
   const title = `${tutor.name} · ${(await readModule(tx, moduleId)).listing.title}`;
   await openThread(tx, { kind: 'tutoring', ownerId: userId, staffId: tutorId, moduleId, title });
-  return tx.db
+  const thread = await tx.db
     .update(threads)
     .set({ open: true })
     .where(
@@ -99,6 +101,8 @@ export async function bookSlot(tx: Context, userId: string, slotId: string): Pro
     )
     .returning()
     .then(one);
+  await alertStaff(tx, thread);
+  return thread;
 }
 
 export function cancelBookings(ctx: Context, userId: string, which?: SQL): Promise<SlotRow[]> {

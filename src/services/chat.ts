@@ -3,7 +3,7 @@ import { v4 as newId } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Reply } from '../../contract/api';
 import type { Message, MessageSend, Thread } from '../../contract/api/chat';
-import { Failure, type ErrorCode } from '../../contract/errors';
+import { Failure, hasCode, type ErrorCode } from '../../contract/errors';
 import { LocalStore } from '../offline/localStore';
 import { inBackground } from '../utils/inBackground';
 import { takingTurns } from '../utils/takingTurns';
@@ -33,6 +33,9 @@ export class Chat {
   readonly conversations: Conversations;
   readonly line: ChatSocket;
   private readonly unsent: LocalStore;
+  /** How far each thread has been read here, and those of which the server has yet to hear it. */
+  private readonly readTo = new Map<string, number>();
+  private readonly readUntold = new Set<string>();
   private readonly inTurn = takingTurns();
 
   constructor(
@@ -40,16 +43,13 @@ export class Chat {
     server: ServerLink,
   ) {
     this.unsent = account.drafts.within('messages');
-    this.conversations = new Conversations(account.api);
     this.line = new ChatSocket(server, account.session);
+    this.conversations = new Conversations(account.api, this.line.socket);
     this.line.socket
       .on('connect', () => this.catchUp())
       .on('message:new', message => this.receive(message))
       .on('threads:unread', unread => this.state.setState({ unread }))
-      .on('threads:changed', () => {
-        this.refreshThreads();
-        this.conversations.openIds().forEach(id => void this.conversations.reload(id));
-      });
+      .on('threads:changed', () => this.readAgain());
   }
 
   async load(): Promise<void> {
@@ -77,7 +77,9 @@ export class Chat {
         if (posted) this.conversations.receive(posted);
         await this.discard(id);
       } catch (error) {
-        this.mark(id, error instanceof Failure ? error.code : 'unexpected');
+        // The user has left the thread, so there is nowhere to show it.
+        if (hasCode(error, 'not_found')) inBackground(this.discard(id));
+        else this.mark(id, error instanceof Failure ? error.code : 'unexpected');
       }
     });
   }
@@ -91,7 +93,15 @@ export class Chat {
 
   markRead(threadId: string, seq: number): void {
     this.editThread(threadId, () => ({ unread: 0 }));
-    inBackground(this.line.emit('thread:read', { threadId, seq }));
+    this.readTo.set(threadId, seq);
+    inBackground(this.tellRead(threadId));
+  }
+
+  private async tellRead(threadId: string): Promise<void> {
+    const seq = this.readTo.get(threadId) ?? 0;
+    this.readUntold.add(threadId);
+    await this.line.emit('thread:read', { threadId, seq });
+    if (seq === this.readTo.get(threadId)) this.readUntold.delete(threadId);
   }
 
   private mark(id: string, failure: ErrorCode | undefined): void {
@@ -100,16 +110,24 @@ export class Chat {
     }));
   }
 
-  private catchUp(): void {
+  private readAgain(): void {
     this.refreshThreads();
     this.conversations.openIds().forEach(id => void this.conversations.catchUp(id));
+  }
+
+  private catchUp(): void {
+    this.readAgain();
+    this.readUntold.forEach(id => inBackground(this.tellRead(id)));
     for (const message of this.state.getState().outgoing) {
       if (message.failure === 'offline') void this.deliver(message);
     }
   }
 
   private receive(message: Message): void {
-    const added = message.senderId === this.account.id ? 0 : 1;
+    const seen =
+      message.senderId === this.account.id ||
+      message.seq <= (this.readTo.get(message.threadId) ?? 0);
+    const added = seen ? 0 : 1;
     this.state.setState(({ unread }) => ({ unread: unread + added }));
     this.editThread(message.threadId, ({ unread }) => ({
       unread: unread + added,
@@ -120,16 +138,15 @@ export class Chat {
 
   /** Keeps the list current without spending a request on each message. */
   private editThread(id: string, change: (thread: Thread) => Partial<Thread>): void {
-    this.account.queries.setQueryData<Reply<'GET /threads'>>(
-      ['GET /threads', {}],
-      held =>
-        held && {
-          schoolGroups: held.schoolGroups,
-          items: held.items.map(thread =>
-            thread.id === id ? { ...thread, ...change(thread) } : thread,
-          ),
-        },
-    );
+    const key = ['GET /threads', {}];
+    const held = this.account.queries.getQueryData<Reply<'GET /threads'>>(key);
+    if (!held?.items.some(thread => thread.id === id)) return this.refreshThreads();
+    this.account.queries.setQueryData(key, {
+      schoolGroups: held.schoolGroups,
+      items: held.items.map(thread =>
+        thread.id === id ? { ...thread, ...change(thread) } : thread,
+      ),
+    });
   }
 
   private refreshThreads(): void {

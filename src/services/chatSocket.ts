@@ -18,8 +18,10 @@ export class ChatSocket {
 
   constructor(server: ServerLink, session: Session) {
     this.socket = server.createSocket(answer => {
+      // A slow renewal must not answer for a later connection, which would hear everything twice.
+      const { engine } = this.socket.io;
       session.accessToken(this.refusedToken).then(
-        token => answer({ token: (this.token = token) }),
+        token => engine === this.socket.io.engine && answer({ token: (this.token = token) }),
         () => this.tryLater(),
       );
     });
@@ -49,10 +51,15 @@ export class ChatSocket {
   ): Promise<Message | undefined> {
     // Socket.IO would hold the event and send it later, behind our back.
     if (!this.socket.connected) throw new Failure('offline');
+    const connectionId = this.socket.id;
     const result = (await this.socket
       .timeout(ACKNOWLEDGEMENT_WAIT)
       .emitWithAck(event, payload)
-      .catch(() => Promise.reject(new Failure('offline')))) as Acknowledgement;
+      .catch(() => {
+        // A line that died in silence would otherwise pass for open until the next ping is missed.
+        if (this.socket.id === connectionId) this.socket.disconnect().connect();
+        throw new Failure('offline');
+      })) as Acknowledgement;
     if (result.error) throw failureIn(result);
     return result.message;
   }

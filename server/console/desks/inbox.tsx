@@ -3,6 +3,7 @@ import { Hono } from 'hono';
 import { messageSend } from '../../../contract/api/chat';
 import { numberedPages, uuid } from '../../../contract/api/fields';
 import { limits } from '../../../contract/limits';
+import { alertStaff } from '../../chat/audience';
 import { isInInboxOf, photoIn, postAsStaff, readMessages } from '../../chat/messages';
 import { one } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
@@ -37,13 +38,14 @@ function threadAction(
   next?: string,
 ): ReturnType<typeof action> {
   return action(name, { id: uuid }, async (tx, { id }, { me }) => {
-    const { ownerId } = await tx.db
+    const thread = await tx.db
       .update(threads)
       .set(change(me))
       .where(and(eq(threads.id, id), isInInboxOf(me)))
       .returning()
       .then(one);
-    return { userId: ownerId, next };
+    await alertStaff(tx, thread);
+    return { userId: thread.ownerId, next };
   });
 }
 

@@ -45,6 +45,11 @@ export default function GroupActions({
         ))}
         <Row icon="plus" title={t('chat.groups.create')} onPress={() => setAsking('create')} />
         <Row icon="keyRound" title={t('chat.groups.join')} onPress={() => setAsking('join')} />
+        <Row
+          icon="ban"
+          title={t('chat.blocks.title')}
+          onPress={() => navigation.navigate('Blocked')}
+        />
       </Rows>
       {asking === 'create' && (
         <PromptSheet

@@ -20,16 +20,39 @@ import type { ScreenProps } from '../../navigation/routes';
 import { OutgoingBubble, SentBubble } from './MessageBubble';
 import ReportMessageSheet from './ReportMessageSheet';
 
+/** Holds the draft apart from the messages, so that typing doesn't draw them again. */
+function ThreadComposer({ id, onAttach }: { id: string; onAttach?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { chat, clock } = useAccount();
+  const [draft, setDraft] = useDraft(id);
+  const send = useAction(() => {
+    const saving = chat.send(id, draft.trim(), clock.now());
+    // At once, or a slow disk would wipe the start of the next message.
+    setDraft('');
+    return saving.catch((error: unknown) => {
+      setDraft(draft);
+      throw error;
+    });
+  });
+  return (
+    <Composer
+      label={t('chat.yourMessage')}
+      text={draft}
+      onChange={setDraft}
+      onSend={send.run}
+      onAttach={onAttach}
+    />
+  );
+}
+
 function OpenThread({ thread: { id, kind, title } }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, chat, clock } = useAccount();
+  const { api, chat } = useAccount();
   const conversation = useConversation(id);
   const outgoing = useStore(chat.state, state => state.outgoing);
-  const [draft, setDraft] = useDraft(id);
   const [reporting, setReporting] = useState<Message>();
   const [photoId, setPhotoId] = useState<string>();
-  const send = useAction(() => chat.send(id, draft.trim(), clock.now()).then(() => setDraft('')));
 
   const shown = narrow(conversation, messages => [
     ...messages,
@@ -64,13 +87,7 @@ function OpenThread({ thread: { id, kind, title } }: { thread: Thread }): ReactN
           />
         }
         composer={
-          <Composer
-            label={t('chat.yourMessage')}
-            text={draft}
-            onChange={setDraft}
-            onSend={send.run}
-            onAttach={isGroup ? undefined : () => setPhotoId(newId())}
-          />
+          <ThreadComposer id={id} onAttach={isGroup ? undefined : () => setPhotoId(newId())} />
         }
       >
         {message =>
@@ -111,7 +128,7 @@ export default function ThreadScreen({ route: { params } }: ScreenProps<'Thread'
     items.find(({ id, kind }) => (params ? id === params.threadId : kind === 'support')),
   );
   return thread.data ? (
-    <OpenThread thread={thread.data} />
+    <OpenThread key={thread.data.id} thread={thread.data} />
   ) : (
     <Screen title={t('common.tabs.Chat')}>
       <Loaded query={thread} />

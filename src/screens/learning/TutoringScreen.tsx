@@ -31,10 +31,10 @@ function SlotCard({ id, tutorName, startsAt, minutes, booked }: Slot): ReactNode
       .finally(() => account.refresh('GET /modules/:id/slots', 'GET /threads'));
     navigation.navigate('Thread', { threadId });
   });
-  const cancel = (): Promise<void> =>
+  const cancel = (): Promise<unknown> =>
     account.api
       .call('DELETE /slots/:id/booking', { params: { id } })
-      .then(() => account.refresh('GET /modules/:id/slots'));
+      .finally(() => account.refresh('GET /modules/:id/slots'));
 
   return (
     <Card look={booked ? 'cream' : 'white'}>
