@@ -3,6 +3,7 @@ import { Failure, REQUEST_ID_HEADER } from '../../contract/errors';
 import { catalogueWords, filterCatalogue } from '../../contract/rules/catalogue';
 import { gradeAttempt } from '../../contract/rules/grading';
 import { outlineOf } from '../../contract/rules/outline';
+import { LocalEmitter } from './localEmitter';
 import { samplePack, sampleUser } from './samples';
 
 export const CODE = '482093';
@@ -14,6 +15,16 @@ export class MemoryServer {
   pack = samplePack();
   attempts = [];
   completions = [];
+  messages = [];
+
+  events = {
+    'message:send': draft => ({ message: this.post({ ...draft, senderId: this.user.id }) }),
+    'message:report': ({ id }) => {
+      this.messages = this.messages.filter(message => message.id !== id);
+      this.socket.deliver('threads:changed');
+    },
+    'thread:read': () => this.socket.deliver('threads:unread', 0),
+  };
 
   routes = {
     'POST /auth/request-code': ({ body }) => ({ sentTo: body.identifier, membersOnly: false }),
@@ -29,6 +40,21 @@ export class MemoryServer {
     },
     'GET /modules/fractions': () => ({ module: this.listing, ...outlineOf(this.pack) }),
     'GET /modules/fractions/pack': () => this.pack,
+    'GET /threads': () => ({
+      items: [
+        {
+          id: 'support',
+          kind: 'support',
+          title: '',
+          unread: 0,
+          lastMessage: this.messages.at(-1) ?? null,
+        },
+      ],
+      schoolGroups: [],
+    }),
+    'GET /threads/support/messages': ({ query }) => ({
+      items: this.messages.filter(({ seq }) => seq > (query.after ?? 0)),
+    }),
     'POST /sync': ({ body }) => ({
       results: body.items.map(item => this.perform(item)),
       changes: { users: [this.user], attempts: this.attempts, completions: this.completions },
@@ -37,7 +63,11 @@ export class MemoryServer {
     }),
   };
 
-  link = { url: 'memory:', http: axios.create({ adapter: request => this.answer(request) }) };
+  link = {
+    url: 'memory:',
+    http: axios.create({ adapter: request => this.answer(request) }),
+    createSocket: auth => (this.socket = new LocalEmitter(this, auth)),
+  };
 
   get listing() {
     return { ...this.pack.module, sizeBytes: 12_000 };
@@ -48,6 +78,24 @@ export class MemoryServer {
     const usual = this.routes[name];
     this.routes[name] = () => Promise.reject(new Failure(code));
     return () => (this.routes[name] = usual);
+  }
+
+  /** Adds a message to the support thread: an agent's, unless it names a sender. */
+  post(fields) {
+    const seq = (this.lastSeq = (this.lastSeq ?? 0) + 1);
+    const message = {
+      id: `message-${seq}`,
+      threadId: 'support',
+      seq,
+      senderId: null,
+      senderName: 'Salif',
+      fileKey: null,
+      sentAt: new Date().toISOString(),
+      ...fields,
+    };
+    this.messages.push(message);
+    this.socket.deliver('message:new', message);
+    return message;
   }
 
   perform({ id, at, work }) {
