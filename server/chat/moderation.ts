@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { messageReport } from '../../contract/api/chat';
+import type { z } from 'zod';
+import type { messageReport } from '../../contract/api/chat';
 import { afterCommit, type Context } from '../context';
 import { one } from '../db/rows';
 import { messages, threads, type MessageRow } from '../db/schema/chat';

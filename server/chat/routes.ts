@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { chatRoutes } from '../../contract/api/chat';
+import type { chatRoutes } from '../../contract/api/chat';
 import { inTransaction } from '../context';
 import { limitGuesses } from '../counters';
 import { one } from '../db/rows';

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { tutoringRoutes } from '../../contract/api/tutoring';
+import type { tutoringRoutes } from '../../contract/api/tutoring';
 import { inTransaction } from '../context';
 import { one } from '../db/rows';
 import { slots } from '../db/schema/tutoring';

@@ -1,17 +1,17 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { v4 as newId } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Reply } from '../../contract/api';
 import type { Message, MessageSend, Thread } from '../../contract/api/chat';
 import { Failure, hasCode, type ErrorCode } from '../../contract/errors';
-import { LocalStore } from '../offline/localStore';
+import type { LocalStore } from '../offline/localStore';
 import { inBackground } from '../utils/inBackground';
 import { takingTurns } from '../utils/takingTurns';
-import { Api } from './api';
+import type { Api } from './api';
 import { ChatSocket } from './chatSocket';
 import { Conversations } from './conversations';
 import type { ServerLink } from './serverLink';
-import { Session } from './session';
+import type { Session } from './session';
 
 export interface OutgoingMessage extends MessageSend {
   writtenAt: number;

@@ -2,7 +2,7 @@ import type { Acknowledgement, Message, PhoneEvents } from '../../contract/api/c
 import { Failure } from '../../contract/errors';
 import { SECOND } from '../../contract/time';
 import type { LiveSocket, ServerLink } from './serverLink';
-import { Session } from './session';
+import type { Session } from './session';
 import { failureIn } from './transport';
 
 const ACKNOWLEDGEMENT_WAIT = 20 * SECOND;

@@ -4,7 +4,7 @@ import type { Message } from '../../contract/api/chat';
 import { isPassing } from '../../contract/errors';
 import { SECOND } from '../../contract/time';
 import { takingTurns } from '../utils/takingTurns';
-import { Api } from './api';
+import type { Api } from './api';
 
 export interface Conversation {
   /** In order. Missing until the first page has come. */
