@@ -40,7 +40,15 @@ export function catalogueWords(module: Module, lessons: readonly { title: string
     summary,
     subjectWords[subject],
     ...lessons.map(lesson => lesson.title),
-    ...(grade ? [gradeName(grade, null), gradeShorthands[grade]] : []),
+    ...(grade
+      ? [
+          ...countries
+            .map(({ code }) => gradeName(grade, code))
+            // Mali's "3e année" is a primary class, which nobody means by "3e".
+            .filter(name => !/^[1-6]r?e /.test(name)),
+          gradeShorthands[grade],
+        ]
+      : []),
     ...(exam ? countries.map(country => examName(exam, country.code)) : []),
     exam === 'BAC' ? 'baccalauréat' : '',
     lmdLevel && levelWords[lmdLevel],

@@ -10,12 +10,16 @@ export function fold(text: string): string {
     .trim();
 }
 
-const linkWords = new Set('a au aux d de des du en et l la le les un une of the and in'.split(' '));
+const linkWords = new Set(
+  'a au aux d de des du en et l la le les un une cours exercices of the and in'.split(' '),
+);
 
 /** The words that matter in a search, each to be matched as the start of a word. */
 export function searchTerms(query: string): string[] {
   return fold(query)
     .replace(/(\d) ?(?:i?eme|i?ere|re|nde|e)\b/g, '$1e')
+    .replace(/\b2de\b/g, '2e')
+    .replace(/\b(c[em]) ([12])\b/g, '$1$2')
     .split(' ')
     .filter(word => word && !linkWords.has(word))
     .map(word => word.replace(/^(.{3,})[sx]$/, '$1'));

@@ -61,7 +61,7 @@ export function sendCode(
 ): Promise<{ membersOnly: boolean }> {
   return withinCodeLimits(ctx, contact.address, callerAddress, async () => {
     if (contact.kind === 'phone') return textCode(ctx, contact, language);
-    await mailCode(ctx, contact.address, await issueCode(ctx, contact.address), language);
+    await issueCode(ctx, contact.address, code => mailCode(ctx, contact.address, code, language));
     return { membersOnly: false };
   });
 }
@@ -96,10 +96,12 @@ async function textCode(
   let sent = false;
   try {
     if (spent > SMS_DAILY_BUDGET) throw new Failure('sms_budget_spent');
-    const { text } = codeMessage(await issueCode(ctx, mobile.address), language);
-    if (membersOnly && !(await findByContact(ctx, mobile))) return { membersOnly };
-    await sms.send({ to: mobile.address, text }).catch(gatewayFailed(ctx, 'sms_unavailable'));
-    sent = true;
+    await issueCode(ctx, mobile.address, async code => {
+      if (membersOnly && !(await findByContact(ctx, mobile))) return;
+      const { text } = codeMessage(code, language);
+      await sms.send({ to: mobile.address, text }).catch(gatewayFailed(ctx, 'sms_unavailable'));
+      sent = true;
+    });
     return { membersOnly };
   } finally {
     if (!sent) await uncountUse(ctx, budgetKey);

@@ -8,14 +8,19 @@ import { signInCodes } from '../db/schema/accounts';
 import { keyedHash, randomCode } from '../secrets';
 
 /** Earlier codes stay valid, because an SMS can arrive after its successor. */
-export async function issueCode(ctx: Context, destination: string): Promise<string> {
+export async function issueCode(
+  ctx: Context,
+  destination: string,
+  deliver: (code: string) => Promise<void>,
+): Promise<void> {
   const code = randomCode(limits.codeDigits, '0123456789');
+  // Unsent codes count against no limit, so they must never be valid.
+  await deliver(code);
   await ctx.db.insert(signInCodes).values({
     destinationHash: keyedHash(ctx, 'destination', destination),
     codeHash: keyedHash(ctx, destination, code),
     expiresAt: fromNow(ctx, limits.codeMinutes * MINUTE),
   });
-  return code;
 }
 
 /** Checks a code, then spends it in one transaction with the work that it allows. */

@@ -29,7 +29,12 @@ export function signIn(
         country: contact.country,
         language: request.language,
       }));
-    const referralRefusal = await welcomeInvitee(tx, user, contact, request.referralCode);
+    const referralRefusal = await welcomeInvitee(
+      tx,
+      { id: user.id, returning: !!returning },
+      contact,
+      request.referralCode,
+    );
     return {
       ...(await openSession(tx, user.id, request.deviceName)),
       user,

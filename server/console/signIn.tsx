@@ -85,11 +85,12 @@ export const signInPages = new Hono<ConsoleEnv>()
   .post('/sign-in', async visit => {
     const { ctx, language } = visit.var;
     const email = parseEmail(parseInput(byEmail, await visit.req.parseBody()).email);
-    await withinCodeLimits(ctx, `staff ${email}`, callerAddress(ctx, visit), async () => {
-      const code = await issueCode(ctx, `staff ${email}`);
-      if (await activeStaff(ctx, eq(staff.email, email)))
-        await mailCode(ctx, email, code, language);
-    });
+    await withinCodeLimits(ctx, `staff ${email}`, callerAddress(ctx, visit), () =>
+      issueCode(ctx, `staff ${email}`, async code => {
+        if (await activeStaff(ctx, eq(staff.email, email)))
+          await mailCode(ctx, email, code, language);
+      }),
+    );
     return visit.redirect(`/console/sign-in?email=${encodeURIComponent(email)}`, 303);
   })
   .post('/verify', async visit => {

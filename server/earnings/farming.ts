@@ -3,6 +3,7 @@ import { limits } from '../../contract/limits';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { isOpenWithdrawal, withdrawals, type WithdrawalRow } from '../db/schema/earnings';
+import { staff } from '../db/schema/staff';
 import { isStuck } from './payouts';
 
 /** An open withdrawal, with the signs that its referrals may have been farmed. */
@@ -10,6 +11,8 @@ export interface ReviewedWithdrawal {
   withdrawal: WithdrawalRow;
   name: string | null;
   stuck: boolean;
+  suspendedAt: Date | null;
+  approver: string | null;
   /** Other accounts that were paid to this number, or sign in with it. */
   sharingNumber: number;
   /** The most invitees that signed up within one hour. */
@@ -25,6 +28,8 @@ export function withdrawalsToReview(ctx: Context): Promise<ReviewedWithdrawal[]>
       withdrawal: withdrawals,
       name: users.name,
       stuck: isStuck(ctx),
+      suspendedAt: users.suspendedAt,
+      approver: staff.name,
       sharingNumber: sql<number>`(
         select count(*)::int from (
           select other.user_id as id from withdrawals other where other.msisdn = ${msisdn}
@@ -41,6 +46,7 @@ export function withdrawalsToReview(ctx: Context): Promise<ReviewedWithdrawal[]>
     })
     .from(withdrawals)
     .leftJoin(users, eq(users.id, userId))
+    .leftJoin(staff, eq(staff.id, withdrawals.approvedBy))
     .where(isOpenWithdrawal)
     .orderBy(withdrawals.automatic, withdrawals.number)
     .limit(limits.pageSize);

@@ -22,13 +22,21 @@ export async function payoutsPaused(ctx: Context): Promise<boolean> {
   return (await ctx.db.$count(payoutClearances, eq(payoutClearances.identity, thisDatabase))) === 0;
 }
 
-export async function resumePayouts(ctx: Context): Promise<void> {
+export async function pausePayouts(ctx: Context): Promise<void> {
   await ctx.db.delete(payoutClearances);
+}
+
+export async function resumePayouts(ctx: Context): Promise<void> {
+  await pausePayouts(ctx);
   await ctx.db.insert(payoutClearances).values({ identity: thisDatabase });
 }
 
 /** Hands a request to the payout job, or to the approver where the operator has no API. */
-export async function approveWithdrawal(tx: Context, id: string): Promise<WithdrawalRow> {
+export async function approveWithdrawal(
+  tx: Context,
+  id: string,
+  approvedBy: string,
+): Promise<WithdrawalRow> {
   if (await payoutsPaused(tx)) throw new Failure('payouts_paused');
   const withdrawal = await tx.db
     .select()
@@ -40,7 +48,7 @@ export async function approveWithdrawal(tx: Context, id: string): Promise<Withdr
   const automatic = tx.gateways.payouts?.serves(withdrawal) ?? false;
   await tx.db
     .update(withdrawals)
-    .set({ status: 'processing', automatic, approvedAt: tx.now(), checkedAt: tx.now() })
+    .set({ status: 'processing', automatic, approvedBy, approvedAt: tx.now(), checkedAt: tx.now() })
     .where(eq(withdrawals.id, id));
   return withdrawal;
 }
@@ -84,6 +92,6 @@ export async function advancePayouts(ctx: Context): Promise<void> {
             status: outcome.status,
             failureReason: wordingOf(new Failure(outcome.reason), language ?? 'fr'),
           };
-    await inTransaction(ctx, tx => closeWithdrawal(tx, withdrawal.id, 'operator', ending));
+    await inTransaction(ctx, tx => closeWithdrawal(tx, withdrawal.id, withdrawal, ending));
   });
 }

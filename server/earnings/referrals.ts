@@ -57,7 +57,7 @@ export async function markContactUsed(
 /** Ties a new account to its referrer. A bad code is reported, and never blocks the sign-in. */
 export async function welcomeInvitee(
   tx: Context,
-  invitee: UserRow,
+  invitee: { id: string; returning: boolean },
   contact: Contact,
   typedCode: string,
 ): Promise<ErrorCode | undefined> {
@@ -67,11 +67,16 @@ export async function welcomeInvitee(
     .select()
     .from(users)
     .where(eq(users.referralCode, cleanCode(typedCode)));
-  if (!referrer?.homeCountry || referrer.deletionRequestedAt || referrer.suspendedAt)
+  if (
+    !referrer?.homeCountry ||
+    referrer.holderId ||
+    referrer.deletionRequestedAt ||
+    referrer.suspendedAt
+  )
     return 'referral_unknown';
   if (referrer.id === invitee.id || mailboxOf(referrer.email ?? '') === mailboxOf(contact.address))
     return 'referral_own';
-  if (!isFirstAccount) return 'referral_not_new';
+  if (invitee.returning || !isFirstAccount) return 'referral_not_new';
   await tx.db
     .insert(referrals)
     .values({ referrerId: referrer.id, inviteeId: invitee.id, createdAt: tx.now() });

@@ -6,7 +6,8 @@ import { findWallet } from '../../contract/wallets';
 import { parseMobile } from '../accounts/contact';
 import { lockUser } from '../accounts/users';
 import type { Context } from '../context';
-import { one } from '../db/rows';
+import { onDuplicate, one } from '../db/rows';
+import type { UserRow } from '../db/schema/accounts';
 import { isOpenWithdrawal, withdrawals, type WithdrawalRow } from '../db/schema/earnings';
 import { moveEarnings } from './ledger';
 import { markRewardsPaid, payoutTerms } from './referrals';
@@ -41,6 +42,37 @@ export async function requestWithdrawal(
   if (repeated) return repeated;
   if (earlier.length > 0) throw new Failure('withdrawal_open');
 
+  return recordWithdrawal(tx, user, request);
+}
+
+/** Enters a payout that was made after the backup from which the database was restored. */
+export async function recordForgottenPayout(
+  tx: Context,
+  user: UserRow,
+  request: WithdrawalRequest,
+): Promise<WithdrawalRow> {
+  if (
+    await tx.db.$count(
+      withdrawals,
+      and(eq(withdrawals.userId, user.id), eq(withdrawals.operatorReference, request.requestId)),
+    )
+  )
+    throw new Failure('already_handled');
+  const paid = await recordWithdrawal(tx, user, {
+    ...request,
+    status: 'paid',
+    operatorReference: request.requestId,
+  });
+  await markRewardsPaid(tx, user.id);
+  return paid;
+}
+
+async function recordWithdrawal(
+  tx: Context,
+  user: UserRow,
+  request: WithdrawalRequest & Partial<WithdrawalRow>,
+): Promise<WithdrawalRow> {
+  const userId = user.id;
   const terms = payoutTerms(tx, user);
   if (!terms) throw new Failure('withdrawal_country_unsupported');
   const { country, currency } = terms;
@@ -70,18 +102,26 @@ export async function requestWithdrawal(
 type Ending =
   { status: 'paid'; operatorReference: string } | { status: 'failed'; failureReason: string };
 
-/** Ends an open withdrawal, once. One sent through an API is ended by the operator's word alone. */
+/**
+ * Ends an open withdrawal, if it still stands as the caller saw it. So one sent through an API is
+ * ended by the operator's word alone, and a stale page can't refuse what a colleague is paying.
+ */
 export async function closeWithdrawal(
   tx: Context,
   id: string,
-  by: 'staff' | 'operator',
+  seen: Pick<WithdrawalRow, 'status' | 'automatic'>,
   ending: Ending,
 ): Promise<WithdrawalRow> {
   const [closed] = await tx.db
     .update(withdrawals)
     .set(ending)
     .where(
-      and(eq(withdrawals.id, id), isOpenWithdrawal, eq(withdrawals.automatic, by === 'operator')),
+      and(
+        eq(withdrawals.id, id),
+        isOpenWithdrawal,
+        eq(withdrawals.status, seen.status),
+        eq(withdrawals.automatic, seen.automatic),
+      ),
     )
     .returning();
   if (!closed) throw new Failure('already_handled');

@@ -14,7 +14,12 @@ export function smtpMail(url: string, fromAddress: string): Mail {
   });
   return {
     async send(message) {
-      await transport.sendMail({ ...message, from: { name: 'Lonsira', address: fromAddress } });
+      await transport
+        .sendMail({ ...message, from: { name: 'Lonsira', address: fromAddress } })
+        .catch((error: { code?: string; responseCode?: number }) => {
+          // A mail server's own words quote the address, which must stay out of the logs.
+          throw new Error(`SMTP failed: ${error.code} ${error.responseCode ?? ''}`);
+        });
     },
   };
 }

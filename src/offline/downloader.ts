@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { hasCode } from '../../contract/errors';
 import type { Files } from '../device/files';
 import type { Api } from '../services/api';
 import { inBackground } from '../utils/inBackground';
@@ -47,7 +48,9 @@ export class Downloader {
   async resumeAll(): Promise<void> {
     for (const [moduleId, download] of Object.entries(this.parts.library.state.getState())) {
       if (!isComplete(download) && this.find(moduleId) && this.parts.wantsMedia())
-        await this.download(moduleId);
+        await this.download(moduleId).catch((error: unknown) => {
+          if (!hasCode(error, 'not_found')) throw error;
+        });
     }
   }
 

@@ -87,8 +87,10 @@ export class Replica {
     this.publish();
   }
 
-  async settle({ results, changes, cursor }: Reply<'POST /sync'>): Promise<void> {
+  async settle({ results, changes, cursor, more }: Reply<'POST /sync'>): Promise<void> {
     await this.accept(changes, cursor);
+    // The work's own records come with the last page, and sending it again is harmless.
+    if (more) return;
     await this.discard(results.filter(result => !result.refusal).map(result => result.id));
     for (const { id, refusal } of results) {
       const item = this.queue.get(id);

@@ -13,7 +13,11 @@ export async function unlockModule(
       params: { id },
       body: { requestId, expectedCost },
     }),
-  );
+  ).catch(async (error: unknown) => {
+    if (hasCode(error, 'price_changed', 'already_free'))
+      await account.refresh('GET /modules', 'GET /modules/:id');
+    throw error;
+  });
   await account.replica.accept({ unlocks: [unlock], users: [user] });
 }
 

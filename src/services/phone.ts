@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Tokens, User } from '../../contract/api/accounts';
+import { SECOND } from '../../contract/time';
 import type { Device } from '../device';
 import type { Clock } from '../device/clock';
 import { Library } from '../offline/library';
@@ -102,7 +103,8 @@ export class Phone {
 
   async signOut(account: Account): Promise<void> {
     // The phone forgets the tokens whether or not the server can be told.
-    await account.api.call('POST /auth/sign-out', {}).catch(() => undefined);
+    const told = account.api.call('POST /auth/sign-out', {}).catch(() => undefined);
+    await Promise.race([told, new Promise<void>(resolve => setTimeout(resolve, 2 * SECOND))]);
     await this.forget(account, 'keep');
   }
 
@@ -130,6 +132,8 @@ export class Phone {
 
   private async setRoster({ accounts, active }: Roster): Promise<void> {
     this.roster.setState({ accounts, active });
+    // Removing needs no room on a full disk.
+    if (accounts.length === 0) return this.store.remove(['roster']);
     await this.store.set({ roster: { ids: accounts.map(({ id }) => id), activeId: active?.id } });
   }
 }

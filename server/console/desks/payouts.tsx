@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { z } from 'zod';
+import { withdrawalStatuses } from '../../../contract/api/earnings';
 import { line, text, uuid } from '../../../contract/api/fields';
 import { Failure } from '../../../contract/errors';
 import { formatMoney, parseAmount } from '../../../contract/rules/money';
@@ -10,18 +11,20 @@ import type { WithdrawalRow } from '../../db/schema/earnings';
 import { withdrawalsToReview, type ReviewedWithdrawal } from '../../earnings/farming';
 import {
   approveWithdrawal,
+  pausePayouts,
   payoutsPaused,
   resumePayouts,
   takeOverPayout,
 } from '../../earnings/payouts';
 import { payoutTerms } from '../../earnings/referrals';
-import { closeWithdrawal, requestWithdrawal } from '../../earnings/withdrawals';
+import { closeWithdrawal, recordForgottenPayout } from '../../earnings/withdrawals';
 import { action, type ConsoleEnv, type Deed, type Desk, type Say } from '../desk';
 import { Badge, localTime, Panel, Table } from '../ui/blocks';
 import { Form, Input } from '../ui/forms';
 import { show } from '../ui/layout';
 
 const SUSPICIOUS_BURST = 5;
+const asSeen = { id: uuid, status: z.enum(withdrawalStatuses).default('requested') };
 
 function deedOn({ id, userId, amount, currency }: WithdrawalRow, note: string = ''): Deed {
   return { userId, detail: `${formatMoney(amount, currency, 'fr')} ${note} (${id})` };
@@ -31,10 +34,12 @@ function Signs({
   sharingNumber,
   burst,
   idleInvitees,
+  suspendedAt,
   say,
 }: ReviewedWithdrawal & { say: Say }): JSX.Element {
   return (
     <>
+      {suspendedAt && <Badge tone="danger">{say('Compte suspendu', 'Suspended account')}</Badge>}
       {sharingNumber > 0 && (
         <Badge tone="danger">
           {say('Autres comptes sur ce numéro', 'Other accounts on this number')} · {sharingNumber}
@@ -57,6 +62,7 @@ function Signs({
 function Decision({
   withdrawal,
   stuck,
+  approver,
   paused,
   say,
 }: ReviewedWithdrawal & {
@@ -64,6 +70,7 @@ function Decision({
   say: Say;
 }): JSX.Element {
   const path = `/console/payouts/${withdrawal.id}`;
+  const seen = <input type="hidden" name="status" value={withdrawal.status} />;
   if (stuck) {
     return (
       <Form
@@ -87,14 +94,23 @@ function Decision({
     );
   return (
     <>
+      {approver && (
+        <p>
+          <Badge tone="warning">
+            {say('Paiement confié à', 'Being paid by')} {approver}
+          </Badge>
+        </p>
+      )}
       {withdrawal.status === 'requested' && !paused ? (
         <Form action={`${path}/approve`} submit={say('Approuver', 'Approve')} />
       ) : (
         <Form action={`${path}/settle`} submit={say('Marquer payé', 'Mark as paid')}>
+          {seen}
           <Input label={say('Référence de l’opérateur', 'Operator’s reference')} name="reference" />
         </Form>
       )}
       <Form action={`${path}/refuse`} submit={say('Refuser', 'Refuse')} look="danger">
+        {seen}
         <Input
           label={say('Motif, montré à l’utilisateur', 'Reason, shown to the user')}
           name="reason"
@@ -106,12 +122,7 @@ function Decision({
 
 function Reconciliation({ say }: { say: Say }): JSX.Element {
   return (
-    <Panel
-      title={say(
-        'Paiements suspendus après une restauration',
-        'Payouts are paused after a restore',
-      )}
-    >
+    <Panel title={say('Paiements suspendus', 'Payouts are paused')}>
       <p>
         {say(
           'Comparez les relevés des opérateurs à cette page. Marquez payées les demandes déjà réglées, ajoutez les paiements absents, puis reprenez.',
@@ -177,13 +188,20 @@ const pages = new Hono<ConsoleEnv>()
             ]}
           />
         </Panel>
+        {!paused && (
+          <Form
+            action="/console/payouts/pause"
+            submit={say('Suspendre les paiements', 'Pause payouts')}
+            look="quiet"
+          />
+        )}
       </>,
     );
   })
   .post(
     '/:id/approve',
-    action('payout.approve', { id: uuid }, async (tx, { id }) =>
-      deedOn(await approveWithdrawal(tx, id)),
+    action('payout.approve', { id: uuid }, async (tx, { id }, { me }) =>
+      deedOn(await approveWithdrawal(tx, id, me.id)),
     ),
   )
   .post(
@@ -194,18 +212,31 @@ const pages = new Hono<ConsoleEnv>()
   )
   .post(
     '/:id/settle',
-    action('payout.settle', { id: uuid, reference: line(100) }, async (tx, { id, reference }) =>
-      deedOn(
-        await closeWithdrawal(tx, id, 'staff', { status: 'paid', operatorReference: reference }),
-        reference,
-      ),
+    action(
+      'payout.settle',
+      { ...asSeen, reference: line(100) },
+      async (tx, { id, status, reference }) =>
+        deedOn(
+          await closeWithdrawal(
+            tx,
+            id,
+            { status, automatic: false },
+            { status: 'paid', operatorReference: reference },
+          ),
+          reference,
+        ),
     ),
   )
   .post(
     '/:id/refuse',
-    action('payout.refuse', { id: uuid, reason: line(300) }, async (tx, { id, reason }) =>
+    action('payout.refuse', { ...asSeen, reason: line(300) }, async (tx, { id, status, reason }) =>
       deedOn(
-        await closeWithdrawal(tx, id, 'staff', { status: 'failed', failureReason: reason }),
+        await closeWithdrawal(
+          tx,
+          id,
+          { status, automatic: false },
+          { status: 'failed', failureReason: reason },
+        ),
         reason,
       ),
     ),
@@ -222,19 +253,21 @@ const pages = new Hono<ConsoleEnv>()
         reference: line(100),
       },
       async (tx, { userId, reference, ...form }) => {
-        const terms = payoutTerms(tx, await lockUser(tx, userId));
+        const user = await lockUser(tx, userId);
+        const terms = payoutTerms(tx, user);
         if (!terms) throw new Failure('withdrawal_country_unsupported');
-        const { id } = await requestWithdrawal(tx, userId, {
+        const paid = await recordForgottenPayout(tx, user, {
           ...form,
           requestId: reference,
           amount: parseAmount(form.amount, terms.currency),
         });
-        return deedOn(
-          await closeWithdrawal(tx, id, 'staff', { status: 'paid', operatorReference: reference }),
-          reference,
-        );
+        return deedOn(paid, reference);
       },
     ),
+  )
+  .post(
+    '/pause',
+    action('payout.pause', {}, tx => pausePayouts(tx).then(() => ({}))),
   )
   .post(
     '/resume',

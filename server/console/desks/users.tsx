@@ -184,6 +184,8 @@ const pages = new Hono<ConsoleEnv>()
   .get('/', async visit => {
     const { ctx, say } = visit.var;
     const typed = parseInput(optionalText(254), visit.req.query('q') ?? '');
+    const found = typed ? await matchingUsers(ctx, typed) : [];
+    for (const { id } of found) await audit(ctx, visit.var.me.id, 'user.search', { userId: id });
     return show(
       visit,
       say('Chercher un compte', 'Find an account'),
@@ -200,7 +202,7 @@ const pages = new Hono<ConsoleEnv>()
         </Form>
         {typed && (
           <Table
-            rows={await matchingUsers(ctx, typed)}
+            rows={found}
             empty={say('Aucun compte ne correspond.', 'No account matches.')}
             columns={[
               [

@@ -14,6 +14,7 @@ import { referralStatuses, withdrawalStatuses } from '../../../contract/api/earn
 import { currencies } from '../../../contract/countries';
 import { users } from './accounts';
 import { instant, serialNumber } from './columns';
+import { staff } from './staff';
 
 /** Like the credit ledger, in minor units of the user's currency. */
 export const earningTxns = pgTable(
@@ -83,6 +84,7 @@ export const withdrawals = pgTable(
     operatorReference: text(),
     failureReason: text(),
     createdAt: instant().notNull(),
+    approvedBy: uuid().references(() => staff.id),
     approvedAt: instant(),
     checkedAt: instant(),
   },

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Currency } from '../../../contract/countries';
+import { Failure } from '../../../contract/errors';
 import { limits } from '../../../contract/limits';
 import {
   checkWithdrawalAmount,
@@ -19,28 +20,38 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import { useAccount, useUser } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { failureText } from '../../i18n';
 import { withdraw } from '../../services/earnings';
 
 interface Props {
   country: string;
   currency: Currency;
   earnings: number;
+  latestId?: string;
 }
 
-export default function WithdrawForm({ country, currency, earnings }: Props): ReactNode {
+export default function WithdrawForm({ country, currency, earnings, latestId }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const account = useAccount();
   const [typedAmount, setTypedAmount] = useState('');
   const [wallet, setWallet] = useState<Wallet>();
   const [msisdn, setMsisdn] = useState(useUser().phone ?? '');
   const [amount, setAmount] = useState<number>();
+  const [numberProblem, setNumberProblem] = useState<string>();
   const money = (minor: number): string => formatMoney(minor, currency, i18n.language);
 
   const review = useAction(async () => {
     const parsed = parseAmount(typedAmount, currency);
     checkWithdrawalAmount(parsed, currency, earnings);
+    setNumberProblem(undefined);
     setAmount(parsed);
   }, 'inline');
+
+  /** Only the server can judge a number. Its reason closes the sheet and shows beside the field. */
+  function refused(error: unknown): void {
+    if (!(error instanceof Failure && /^(phone|payout_number)_/.test(error.code))) throw error;
+    setNumberProblem(failureText(error));
+  }
 
   return (
     <Stack gap="lg">
@@ -59,6 +70,7 @@ export default function WithdrawForm({ country, currency, earnings }: Props): Re
       <Field
         label={t('money.withdraw.number')}
         hint={t('money.withdraw.numberHint')}
+        problem={numberProblem}
         value={msisdn}
         onChangeText={setMsisdn}
         inputMode="tel"
@@ -83,7 +95,9 @@ export default function WithdrawForm({ country, currency, earnings }: Props): Re
           title={t('money.withdraw.check')}
           message={t('money.withdraw.final')}
           confirmLabel={t('common.confirm')}
-          onConfirm={() => withdraw(account, { amount, operator: wallet.id, msisdn })}
+          onConfirm={() =>
+            withdraw(account, { amount, operator: wallet.id, msisdn }, latestId).catch(refused)
+          }
           onClose={() => setAmount(undefined)}
         >
           <Rows>

@@ -54,7 +54,7 @@ export default function WithdrawScreen(): ReactNode {
             {oneIsOpen ? (
               <Notice message={t('errors.withdrawal_open')} />
             ) : (
-              <WithdrawForm {...payout} earnings={earnings} />
+              <WithdrawForm {...payout} earnings={earnings} latestId={withdrawals.data?.[0]?.id} />
             )}
             <Section title={t('money.withdraw.requests')} />
           </Stack>
