@@ -25,6 +25,11 @@ export const limits = {
   syncBatch: 100,
   nameLength: 80,
   stepLength: 200,
+  topicLength: 200,
+  freeQuestionsPerDay: 5,
+  questionCost: 1,
+  /** Questions past the cap that the model still reads, in case they are a call for help. */
+  unpaidReadingsPerHour: 30,
   searchLength: 100,
   /** In whole units of the account's currency. */
   smallestWithdrawal: 1000,

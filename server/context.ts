@@ -1,14 +1,13 @@
 import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { Failure, type ErrorCode } from '../contract/errors';
-import type { Db } from './db/connect';
+import { transact, type Database } from './db/connect';
 import type { Gateways } from './gateways';
 import type { Live } from './live';
 import type { Settings } from './settings';
 
 /** What every service is given. */
-export interface Context {
-  db: Db;
+export interface Context extends Database {
   now(): Date;
   settings: Settings;
   gateways: Gateways;
@@ -27,7 +26,7 @@ export async function inTransaction<T>(
 ): Promise<T> {
   if (ctx.onCommit) return work(ctx);
   const onCommit: (() => void)[] = [];
-  const result = await ctx.db.transaction(db => work({ ...ctx, db, onCommit }));
+  const result = await transact(ctx.pool, db => work({ ...ctx, db, onCommit }));
   onCommit.forEach(effect => effect());
   return result;
 }

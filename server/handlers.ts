@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { routes } from '../contract/api';
 import { accountHandlers } from './accounts/routes';
+import { aiHandlers } from './ai/routes';
 import { chatHandlers } from './chat/routes';
 import { creditHandlers } from './credits/routes';
 import { earningHandlers } from './earnings/routes';
@@ -34,4 +35,5 @@ export const handlers: Handlers<typeof routes> = {
   ...chatHandlers,
   ...tutoringHandlers,
   ...guidanceHandlers,
+  ...aiHandlers,
 };

@@ -1,6 +1,7 @@
 import { eq, lte } from 'drizzle-orm';
 import { HOUR, MINUTE, SECOND } from '../contract/time';
 import { dropOldCodes } from './accounts/codes';
+import { refundOverdue } from './ai/generations';
 import { fromNow, type Context } from './context';
 import { dropExpiredCounters } from './counters';
 import { finishPurchases, reclaimRefunds } from './credits/purchases';
@@ -16,6 +17,7 @@ interface Job {
 
 export const jobs: Record<string, Job> = {
   payouts: { everyMs: 10 * SECOND, run: advancePayouts },
+  aiRefunds: { everyMs: 10 * SECOND, run: refundOverdue },
   purchases: { everyMs: MINUTE, run: finishPurchases },
   storeRefunds: { everyMs: HOUR, run: reclaimRefunds },
   files: { everyMs: MINUTE, run: removeDiscardedFiles },

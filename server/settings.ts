@@ -28,6 +28,13 @@ const schema = z.object({
   SMS_EXTRA_COUNTRIES: list.pipe(z.array(countryCode)),
   SMS_DAILY_BUDGET: count.default(5000),
 
+  MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  MODEL_KEY: z.string().optional(),
+  MODEL_NAME: z.string().optional(),
+  MODEL_CONCURRENCY: count.min(1).default(8),
+  MODEL_CONTEXT_TOKENS: count.min(4096).default(4096),
+  MODEL_STALL_SECONDS: z.coerce.number().positive().default(60),
+
   FILES_DIRECTORY: z.string().optional(),
   ...s3StoreSettings,
   ...googlePlaySettings,

@@ -31,7 +31,13 @@ export async function startServer({
   ...parts
 }: ServerParts): Promise<RunningServer> {
   const { live, close: closeLive } = await openLive(parts.settings.DATABASE_URL, parts.log);
-  const ctx: Context = { ...parts, live, db: database.db, unchanging: new LRUCache({ max: 2000 }) };
+  const ctx: Context = {
+    ...parts,
+    live,
+    db: database.db,
+    pool: database.pool,
+    unchanging: new LRUCache({ max: 2000 }),
+  };
   // A new connection costs seconds on 2G, so idle ones are kept for longer than proxies keep theirs.
   const server = createServer(
     { keepAliveTimeout: 130 * SECOND },

@@ -10,6 +10,7 @@ export function optionalText(max: number, tooLong?: ErrorCode): z.ZodString {
   return z
     .string()
     .trim()
+    .normalize()
     .max(max, tooLong)
     .refine(value => !unstorable.test(value), 'Contains a character that is not text');
 }
@@ -23,9 +24,7 @@ export function text(
 
 /** A name or title: one line, with single spaces. */
 export function line(...rules: Parameters<typeof text>): z.ZodString {
-  return text(...rules)
-    .normalize()
-    .overwrite(value => value.replace(/\s+/g, ' '));
+  return text(...rules).overwrite(value => value.replace(/\s+/g, ' '));
 }
 
 export const uuid = z.guid().toLowerCase();

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { aiRoutes } from './ai';
 import { chatRoutes } from './chat';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
@@ -26,6 +27,7 @@ export const routes = {
   ...chatRoutes,
   ...tutoringRoutes,
   ...guidanceRoutes,
+  ...aiRoutes,
 };
 
 export type RouteName = keyof typeof routes;

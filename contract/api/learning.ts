@@ -17,6 +17,12 @@ export const attemptWork = z.object({
 
 export const completionWork = z.object({ kind: z.literal('completion'), lessonId: contentId });
 
+export const reviewWork = z.object({
+  kind: z.literal('review'),
+  itemId: contentId,
+  right: z.boolean(),
+});
+
 const answer = z.object({
   questionId: z.string(),
   choices,
@@ -39,6 +45,14 @@ export const attempt = z.object({
 /** Its id is the lesson's. */
 export const completion = z.object({ id: z.string(), completedAt: instant });
 
+export const review = z.object({
+  id: z.string(),
+  itemId: z.string(),
+  right: z.boolean(),
+  reviewedAt: instant,
+});
+
+export type Review = z.output<typeof review>;
 export type AttemptWork = z.output<typeof attemptWork>;
 export type Answer = z.output<typeof answer>;
 export type Attempt = z.output<typeof attempt>;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { profileEdit, user } from './accounts';
+import { studioSet } from './ai';
 import { unlock } from './credits';
 import { errorCode, phoneTime, uuid } from './fields';
 import { guidanceWork, pathStep, savedItem, vaeCheck } from './guidance';
-import { attempt, attemptWork, completion, completionWork } from './learning';
+import { attempt, attemptWork, completion, completionWork, review, reviewWork } from './learning';
 import type { Routes } from './route';
 import { enrolment } from './tutoring';
 
@@ -12,6 +13,7 @@ import { enrolment } from './tutoring';
 const work = z.discriminatedUnion('kind', [
   attemptWork,
   completionWork,
+  reviewWork,
   ...guidanceWork,
   z.object({ kind: z.literal('profile'), fields: profileEdit }),
 ]);
@@ -27,6 +29,8 @@ const changes = z
     pathSteps: z.array(pathStep),
     savedItems: z.array(savedItem),
     vaeChecks: z.array(vaeCheck),
+    studioSets: z.array(studioSet),
+    reviews: z.array(review),
   })
   .partial();
 

@@ -8,7 +8,7 @@ import DevApp from './DevApp';
 import { devBilling } from './devBilling';
 
 const server = linkTo(serverUrl);
-const device = { ...nativeDevice(serverUrl), billing: devBilling };
+const device = { ...nativeDevice(serverUrl), billing: devBilling(server) };
 
 AppRegistry.registerComponent(name, () => () => (
   <DevApp device={device} server={server} clock={systemClock} />

@@ -4,7 +4,6 @@ import type { Device } from '../../src/device';
 import type { PickedFile } from '../../src/device/pickers';
 import type { ViewerProps } from '../../src/device/viewers';
 import { showToast } from '../../src/store/toast';
-import { devBilling } from '../phone/devBilling';
 import { browserFiles } from './browserFiles';
 
 const secrets = createAsyncStorage('keychain');
@@ -63,7 +62,6 @@ export const browserDevice: Device = {
     file: async ({ uri, name }) =>
       Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
   },
-  billing: devBilling,
   viewers: { WebPage: Frame, Pdf: Frame },
   speech: {
     hasVoice: async language =>

@@ -2,6 +2,7 @@ import { createServer } from 'vite';
 import { exitWithCause } from '../../server/command';
 import { loadContent } from '../../server/content/load';
 import { openDatabase } from '../../server/db/connect';
+import { realGateways } from '../../server/gateways';
 import { directoryStore } from '../../server/gateways/fileStore';
 import { createLog } from '../../server/log';
 import { serveUntilStopped } from '../../server/process';
@@ -20,13 +21,18 @@ async function main(): Promise<void> {
   console.log('Loading the content…');
   await loadContent(database.db, 'content');
 
+  const now = (): Date => new Date();
   const standIns = new StandIns(({ to, text }) => console.log(`To ${to}: ${text}`));
   const { ctx, port } = await serveUntilStopped({
     settings,
     log,
     database,
-    gateways: { ...standIns.gateways, files: directoryStore('.data/files') },
-    now: () => new Date(),
+    gateways: {
+      ...standIns.gateways,
+      model: realGateways(settings, now).model ?? standIns.model,
+      files: directoryStore('.data/files'),
+    },
+    now,
     createApp: ctx => createDevApp(ctx, standIns),
   });
 

@@ -6,6 +6,7 @@ import { consoleStyles } from './assets/styles';
 import type { ConsoleEnv, Desk } from './desk';
 import { auditDesk } from './desks/audit';
 import { inboxDesk } from './desks/inbox';
+import { mistakeDesk } from './desks/mistakes';
 import { moderationDesk } from './desks/moderation';
 import { offerDesk } from './desks/offers';
 import { payoutDesk } from './desks/payouts';
@@ -22,6 +23,7 @@ const desks: Desk[] = [
   slotDesk,
   payoutDesk,
   userDesk,
+  mistakeDesk,
   offerDesk,
   schoolDesk,
   staffDesk,

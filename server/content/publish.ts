@@ -58,6 +58,7 @@ async function publishVersion(tx: Db, source: SourceModule, next: number): Promi
   await tx.insert(packs).values({ moduleId, version, ...compressed });
   await tx.insert(markingKeys).values(
     pack.quizzes.map(quiz => ({
+      paid: creditCost > 0,
       moduleId,
       version,
       quizId: quiz.id,

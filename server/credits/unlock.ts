@@ -1,12 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 import type { DebitRequest } from '../../contract/api/credits';
 import { Failure } from '../../contract/errors';
-import { lockUser, updateUser } from '../accounts/users';
+import { lockUser, readUser } from '../accounts/users';
 import type { Context } from '../context';
 import { one } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
 import { unlocks } from '../db/schema/credits';
 import { modules } from '../db/schema/modules';
+import { nextSeq } from '../sync/stamp';
 import { debit } from './ledger';
 
 interface Unlocked {
@@ -31,13 +32,13 @@ export async function unlockModule(
 
   await debit(tx, user, request, { cost, reason: 'unlock', moduleTitle: listing.title });
   if (cost === 0) throw new Failure('already_free');
-  const seq = user.syncSeq + 1;
+  const seq = await nextSeq(tx, userId);
   return {
     unlock: await tx.db
       .insert(unlocks)
       .values({ id: moduleId, userId, seq, credits: cost, createdAt: tx.now() })
       .returning()
       .then(one),
-    user: await updateUser(tx, userId, { syncSeq: seq }),
+    user: await readUser(tx, userId),
   };
 }

@@ -14,6 +14,20 @@ export interface Database {
   pool: pg.Pool;
 }
 
+const config = { casing: 'snake_case' } as const;
+const dbsByConnection = new WeakMap<pg.PoolClient, Db>();
+
+/**
+ * Drizzle's own pooled transaction never gives back a connection on which BEGIN failed.
+ * Keeping one `Db` for each connection also lets transactions reuse prepared queries.
+ */
+export async function transact<T>(pool: pg.Pool, work: (db: Db) => Promise<T>): Promise<T> {
+  const connection = await pool.connect();
+  const db = dbsByConnection.get(connection) ?? drizzle(connection, config);
+  dbsByConnection.set(connection, db);
+  return db.transaction(() => work(db)).finally(() => connection.release());
+}
+
 export function createPool(url: string, log: Logger, max: number): pg.Pool {
   const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 5 * SECOND });
   // Without listeners, a cut connection would end the process, whether idle or in use.
@@ -25,7 +39,7 @@ export function createPool(url: string, log: Logger, max: number): pg.Pool {
 export async function openDatabase(url: string, log: Logger): Promise<Database> {
   const pool = createPool(url, log, 10);
   await migrateOnce(pool);
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+  return { pool, db: drizzle(pool, config) };
 }
 
 /** Processes that start together take turns, and the later one finds nothing left to do. */

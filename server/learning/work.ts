@@ -7,6 +7,7 @@ import { one } from '../db/rows';
 import { attempts, completions } from '../db/schema/learning';
 import { markingKeys } from '../db/schema/modules';
 import { qualifyInvitee } from '../earnings/referrals';
+import { openVersion } from '../modules/access';
 import { markingKey } from '../modules/published';
 import type { Stamp } from '../sync/stamp';
 
@@ -15,7 +16,9 @@ export async function saveAttempt(
   work: WorkOf<'attempt'>,
   stamp: Stamp,
 ): Promise<void> {
-  const { questions } = await markingKey(tx, work.quizId, work.version);
+  const { questions, moduleId, paid } = await markingKey(tx, work.quizId, work.version);
+  // Marking would give away a locked module's answers.
+  if (paid) await openVersion(tx, stamp.userId, moduleId);
   await tx.db
     .insert(attempts)
     .values({ ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });

@@ -4,9 +4,10 @@ import type { SyncOutcome } from '../../contract/api/sync';
 import { limits } from '../../contract/limits';
 import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
+import { studioSets } from '../db/schema/ai';
 import { unlocks } from '../db/schema/credits';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
-import { attempts, completions } from '../db/schema/learning';
+import { attempts, completions, reviews } from '../db/schema/learning';
 import { enrolments } from '../db/schema/tutoring';
 import { shortHash } from '../http/replies';
 
@@ -18,6 +19,8 @@ const syncedTables = {
   pathSteps,
   savedItems,
   vaeChecks,
+  studioSets,
+  reviews,
 };
 
 /** A cursor is the number of the last work that the phone has, then a hash of its user record. */

@@ -7,6 +7,7 @@ import { editProfile, lockUser, updateUser } from '../accounts/users';
 import type { Context } from '../context';
 import { sessions, type UserRow } from '../db/schema/accounts';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
+import { reviews } from '../db/schema/learning';
 import { syncReceipts } from '../db/schema/sync';
 import { saveAttempt, saveCompletion } from '../learning/work';
 import { editRecord } from './editRecord';
@@ -19,6 +20,8 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
       return saveAttempt(tx, work, stamp);
     case 'completion':
       return saveCompletion(tx, work, stamp);
+    case 'review':
+      return tx.db.insert(reviews).values({ ...work, ...stamp, reviewedAt: stamp.at });
     case 'pathStep':
       return editRecord(tx, pathSteps, work, stamp);
     case 'savedItem':
@@ -41,6 +44,7 @@ export async function push(
     {
       sentAt,
       receivedAt: tx.now().getTime(),
+      signedInAt: session.createdAt.getTime(),
       notBefore: (session.workedAt ?? user.createdAt).getTime(),
     },
   ).map(time => new Date(time));

@@ -1,3 +1,8 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { one } from '../db/rows';
+import { users } from '../db/schema/accounts';
+
 /** Whose a piece of queued work is, and its place in their history. */
 export interface Stamp {
   id: string;
@@ -5,4 +10,15 @@ export interface Stamp {
   seq: number;
   /** When it was done, on the server's clock. */
   at: Date;
+}
+
+/** Numbers a change that the server makes to a user's synced records. */
+export async function nextSeq(tx: Context, userId: string): Promise<number> {
+  const { syncSeq } = await tx.db
+    .update(users)
+    .set({ syncSeq: sql`${users.syncSeq} + 1` })
+    .where(eq(users.id, userId))
+    .returning()
+    .then(one);
+  return syncSeq;
 }

@@ -52,6 +52,7 @@ export { default as keyRound } from 'lucide-react-native/icons/key-round';
 export { default as landmark } from 'lucide-react-native/icons/landmark';
 export { default as languages } from 'lucide-react-native/icons/languages';
 export { default as laugh } from 'lucide-react-native/icons/laugh';
+export { default as layers } from 'lucide-react-native/icons/layers';
 export { default as leaf } from 'lucide-react-native/icons/leaf';
 export { default as library } from 'lucide-react-native/icons/library';
 export { default as lightbulb } from 'lucide-react-native/icons/lightbulb';
@@ -80,6 +81,7 @@ export { default as sendHorizontal } from 'lucide-react-native/icons/send-horizo
 export { default as share2 } from 'lucide-react-native/icons/share-2';
 export { default as signpost } from 'lucide-react-native/icons/signpost';
 export { default as smile } from 'lucide-react-native/icons/smile';
+export { default as sparkles } from 'lucide-react-native/icons/sparkles';
 export { default as store } from 'lucide-react-native/icons/store';
 export { default as target } from 'lucide-react-native/icons/target';
 export { default as timer } from 'lucide-react-native/icons/timer';

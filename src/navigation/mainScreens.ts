@@ -1,3 +1,7 @@
+import CoachScreen from '../screens/ai/CoachScreen';
+import StudioOrderScreen from '../screens/ai/StudioOrderScreen';
+import StudioScreen from '../screens/ai/StudioScreen';
+import StudioSetScreen from '../screens/ai/StudioSetScreen';
 import BlockedScreen from '../screens/chat/BlockedScreen';
 import GroupScreen from '../screens/chat/GroupScreen';
 import ThreadScreen from '../screens/chat/ThreadScreen';
@@ -69,4 +73,8 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Opportunity: OpportunityScreen,
   Saved: SavedScreen,
   Browser: BrowserScreen,
+  Coach: CoachScreen,
+  Studio: StudioScreen,
+  StudioOrder: StudioOrderScreen,
+  StudioSet: StudioSetScreen,
 };

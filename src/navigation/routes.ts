@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ModuleFilter } from '../../contract/api/modules';
 import type { OpportunityType } from '../../contract/guidance';
+import type { StudioKind } from '../../contract/studio';
 import type { ProfileDraft } from '../utils/schooling';
 
 export type TabRoutes = {
@@ -56,6 +57,11 @@ export type StackRoutes = {
   Opportunity: { id: string };
   Saved: undefined;
   Browser: { url: string };
+
+  Coach: undefined;
+  Studio: undefined;
+  StudioOrder: { kind: StudioKind };
+  StudioSet: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

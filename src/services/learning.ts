@@ -1,3 +1,4 @@
+import { v4 as newId } from 'uuid';
 import type { Quiz } from '../../contract/api/modules';
 import { gradeAttempt } from '../../contract/rules/grading';
 import { moduleIdOf } from '../../contract/rules/outline';
@@ -30,8 +31,9 @@ export async function openQuiz<S extends Sitting>(
   };
   const { module } = await account.downloader.open(moduleIdOf(quizId));
   const saved = await account.drafts.get<S>(quizId);
+  const { attempts } = account.replica.state.getState().records;
   // Its version is gone only if the user removed that download.
-  return saved
+  return saved && !attempts?.[saved.id]
     ? read(saved.version, saved).catch(() => read(module.version))
     : read(module.version);
 }
@@ -50,4 +52,18 @@ export async function submitSitting(account: Account, sitting: Sitting, quiz: Qu
   };
   await account.queue(work, [{ collection: 'attempts', fields }], sitting.id);
   await account.drafts.remove([sitting.quizId]);
+}
+
+export function recordReview(account: Account, itemId: string, right: boolean): Promise<void> {
+  const fields = {
+    id: newId(),
+    itemId,
+    right,
+    reviewedAt: new Date(account.clock.now()).toISOString(),
+  };
+  return account.queue(
+    { kind: 'review', itemId, right },
+    [{ collection: 'reviews', fields }],
+    fields.id,
+  );
 }

@@ -14,12 +14,18 @@ import { testLogins } from '../demo/people';
 import { grant, grantRequest } from '../grant';
 import { StandIns } from '../standIns';
 import { operatorMoods } from '../standIns/operator';
+import { storeMoods } from '../standIns/store';
 import { schoolActions, SchoolPanel } from './school';
 
 const LATEST = 10;
+const moods = z.object({
+  operator: z.enum(operatorMoods),
+  store: z.enum(storeMoods),
+  failing: z.stringbool(),
+});
 
 export function createDevPage(ctx: Context, standIns: StandIns): Hono<ConsoleEnv> {
-  const { outbox, operator } = standIns;
+  const { outbox, operator, store, model } = standIns;
   return createSite(ctx)
     .get('/', async visit => {
       const newest = await ctx.db
@@ -61,14 +67,28 @@ export function createDevPage(ctx: Context, standIns: StandIns): Hono<ConsoleEnv
                 <Input label="Earnings" name="earnings" type="number" value="0" />
               </Form>
             </Panel>
-            <Panel title="Play the operator (MTN)">
-              <p>Payouts made: {operator.paid.size}</p>
-              <Form action="/dev/page/operator" submit="Set">
+            <Panel title="Play the outside world">
+              <Form action="/dev/page/moods" submit="Set">
                 <Select
-                  label="It now"
-                  name="mood"
+                  label={`MTN (${operator.paid.size} payouts made)`}
+                  name="operator"
                   value={operator.mood}
                   options={operatorMoods.map(mood => [mood, mood])}
+                />
+                <Select
+                  label="Store purchases"
+                  name="store"
+                  value={store.mood}
+                  options={storeMoods.map(mood => [mood, mood])}
+                />
+                <Select
+                  label="Model"
+                  name="failing"
+                  value={String(model.failing)}
+                  options={[
+                    ['false', 'answers'],
+                    ['true', 'fails'],
+                  ]}
                 />
               </Form>
             </Panel>
@@ -80,8 +100,11 @@ export function createDevPage(ctx: Context, standIns: StandIns): Hono<ConsoleEnv
       await grant(ctx, parseInput(grantRequest, await visit.req.parseBody()));
       return visit.text('Granted');
     })
-    .post('/page/operator', async visit => {
-      operator.mood = parseInput(z.enum(operatorMoods), (await visit.req.parseBody()).mood);
+    .post('/page/moods', async visit => {
+      const chosen = parseInput(moods, await visit.req.parseBody());
+      operator.mood = chosen.operator;
+      store.mood = chosen.store;
+      model.failing = chosen.failing;
       return visit.text('Set');
     })
     .route('/school', schoolActions);

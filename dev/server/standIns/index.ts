@@ -1,10 +1,12 @@
 import type { Gateways } from '../../../server/gateways';
+import { StandInModel } from './model';
 import { StandInOperator } from './operator';
 import { Outbox, type SentMessage } from './outbox';
 import { StandInStore } from './store';
 
 export class StandIns {
   readonly outbox: Outbox;
+  readonly model = new StandInModel();
   readonly store = new StandInStore();
   readonly operator = new StandInOperator();
 
@@ -18,6 +20,7 @@ export class StandIns {
       sms: this.outbox,
       stores: { google: this.store },
       payouts: this.operator,
+      model: this.model,
     };
   }
 }

@@ -1,7 +1,10 @@
 import type { Receipt, Store } from '../../../server/gateways/stores';
 
+export const storeMoods = ['bought', 'pending', 'cancelled'] as const;
+
 /** Believes the receipts that the dev billing makes up: `dev:<buyer>:<product>:<anything>`. */
 export class StandInStore implements Store {
+  mood: (typeof storeMoods)[number] = 'bought';
   readonly refunded: string[] = [];
   readonly finished = new Set<string>();
 
@@ -14,7 +17,7 @@ export class StandInStore implements Store {
       buyerId,
       quantity: 1,
       test: false,
-      state: this.refunded.includes(transactionId) ? 'cancelled' : 'bought',
+      state: this.refunded.includes(transactionId) ? 'cancelled' : this.mood,
     };
   }
 

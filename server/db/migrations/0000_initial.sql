@@ -23,6 +23,7 @@ CREATE TABLE "users" (
 	"email" text,
 	"former_phone" text,
 	"holder_id" uuid,
+	"seat" integer DEFAULT 0 NOT NULL,
 	"role" text,
 	"name" text DEFAULT '' NOT NULL,
 	"country" text,
@@ -46,6 +47,41 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_referralCode_unique" UNIQUE("referral_code"),
 	CONSTRAINT "credits_not_negative" CHECK ("users"."credit_balance" >= 0),
 	CONSTRAINT "earnings_not_negative" CHECK ("users"."earnings" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "coach_exchanges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "coach_exchanges_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"outcome" text NOT NULL,
+	"sources" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "generations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"request_id" text NOT NULL,
+	"status" text NOT NULL,
+	"cost" integer NOT NULL,
+	"free_counter" text,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_generation_per_request" UNIQUE("user_id","request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "studio_sets" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"language" text NOT NULL,
+	"cards" jsonb NOT NULL,
+	"questions" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "studio_sets_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -179,6 +215,7 @@ CREATE TABLE "withdrawals" (
 	"operator_reference" text,
 	"failure_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_by" uuid,
 	"approved_at" timestamp (3) with time zone,
 	"checked_at" timestamp (3) with time zone,
 	CONSTRAINT "one_withdrawal_per_request" UNIQUE("user_id","request_id"),
@@ -279,10 +316,21 @@ CREATE TABLE "completions" (
 	CONSTRAINT "completions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"item_id" text NOT NULL,
+	"right" boolean NOT NULL,
+	"reviewed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "marking_keys" (
 	"module_id" text NOT NULL,
 	"version" integer NOT NULL,
 	"quiz_id" text NOT NULL,
+	"paid" boolean NOT NULL,
 	"questions" jsonb NOT NULL,
 	CONSTRAINT "marking_keys_quiz_id_version_pk" PRIMARY KEY("quiz_id","version")
 );
@@ -461,6 +509,9 @@ CREATE TABLE "tutor_slots" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_exchanges" ADD CONSTRAINT "coach_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "generations" ADD CONSTRAINT "generations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "studio_sets" ADD CONSTRAINT "studio_sets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -475,6 +526,7 @@ ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "used_contacts" ADD CONSTRAINT "used_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_approved_by_staff_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_id_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -484,6 +536,7 @@ ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREI
 ALTER TABLE "vae_checks" ADD CONSTRAINT "vae_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marking_keys" ADD CONSTRAINT "marking_keys_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packs" ADD CONSTRAINT "packs_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,6 +560,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_codes_destination_hash_index" ON "sign_in_codes" USING btree ("destination_hash");--> statement-breakpoint
 CREATE INDEX "users_holder_id_index" ON "users" USING btree ("holder_id") WHERE "users"."holder_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone") WHERE "users"."former_phone" is not null;--> statement-breakpoint
+CREATE INDEX "coach_exchanges_user_id_number_index" ON "coach_exchanges" USING btree ("user_id","number");--> statement-breakpoint
+CREATE INDEX "generations_deadline_index" ON "generations" USING btree ("deadline") WHERE status = 'running';--> statement-breakpoint
+CREATE INDEX "studio_sets_user_id_seq_index" ON "studio_sets" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
@@ -535,6 +591,7 @@ CREATE INDEX "saved_items_user_id_seq_index" ON "saved_items" USING btree ("user
 CREATE INDEX "vae_checks_user_id_seq_index" ON "vae_checks" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "attempts_user_id_seq_index" ON "attempts" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "completions_user_id_seq_index" ON "completions" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "reviews_user_id_seq_index" ON "reviews" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "reports_kind_created_at_index" ON "reports" USING btree ("kind","created_at") WHERE not resolved;--> statement-breakpoint
 CREATE INDEX "reports_thread_id_index" ON "reports" USING btree ("thread_id");--> statement-breakpoint
 CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("parent_id");--> statement-breakpoint

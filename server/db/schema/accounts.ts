@@ -15,6 +15,8 @@ export const users = pgTable(
     formerPhone: text(),
     /** Set on a family profile: the account that added it. */
     holderId: uuid(),
+    /** A profile's place in its family, from 1. The holder's is 0. */
+    seat: integer().notNull().default(0),
     role: text({ enum: roles }),
     name: text().notNull().default(''),
     country: text(),

@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Answer } from '../../../contract/api/learning';
 import { instant } from './columns';
 import { synced, syncedKeys } from './sync';
@@ -22,5 +22,18 @@ export const attempts = pgTable(
 export const completions = pgTable(
   'completions',
   { id: text().notNull(), ...synced, completedAt: instant().notNull() },
+  syncedKeys,
+);
+
+/** One answer given in revision, to a question or a flashcard. */
+export const reviews = pgTable(
+  'reviews',
+  {
+    id: uuid().notNull(),
+    ...synced,
+    itemId: text().notNull(),
+    right: boolean().notNull(),
+    reviewedAt: instant().notNull(),
+  },
   syncedKeys,
 );

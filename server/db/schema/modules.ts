@@ -34,6 +34,7 @@ export const markingKeys = pgTable(
   {
     ...versionOfModule,
     quizId: text().notNull(),
+    paid: boolean().notNull(),
     questions: jsonb().$type<Pick<Question, 'id' | 'correct'>[]>().notNull(),
   },
   table => [primaryKey({ columns: [table.quizId, table.version] })],

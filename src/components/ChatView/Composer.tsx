@@ -8,6 +8,8 @@ import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Stack from '../Stack';
 
+const SHORT_LINE = 24;
+
 interface Props {
   label: string;
   text: string;
@@ -48,6 +50,7 @@ export default function Composer({
           placeholderTextColor={useTheme().colors.muted}
           allowFontScaling={false}
           multiline
+          numberOfLines={text.length > SHORT_LINE ? 4 : 1}
           value={text}
           onChangeText={onChange}
           style={styles.input}

@@ -20,7 +20,7 @@ export default function ComfortFields(): ReactNode {
   const { language, a11y } = usePreferences();
 
   function change(fields: Partial<Pick<Preferences, 'language' | 'a11y'>>): void {
-    Promise.all([phone.setPreferences(fields), account?.editProfile(fields)]).catch(showFailure);
+    (account?.editProfile(fields) ?? phone.setPreferences(fields)).catch(showFailure);
   }
 
   return (

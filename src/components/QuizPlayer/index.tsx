@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Quiz } from '../../../contract/api/modules';
 import { useAccount } from '../../hooks/useAccount';
@@ -10,7 +10,7 @@ import QuestionView from '../QuestionView';
 import Screen from '../Screen';
 import StepCounter from '../StepCounter';
 
-interface Props {
+interface Props extends PropsWithChildren {
   quiz: Quiz;
   version: number;
   saved?: Sitting;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** One question at a time. Every tap is saved on the phone. */
-export default function QuizPlayer({ quiz, version, saved, onSubmit }: Props): ReactNode {
+export default function QuizPlayer({ quiz, version, saved, onSubmit, children }: Props): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { clock } = account;
@@ -58,6 +58,7 @@ export default function QuizPlayer({ quiz, version, saved, onSubmit }: Props): R
           onChange={picked => change(withAnswer(sitting, picked, clock.now()))}
         />
       )}
+      {children}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import errors from '../../../contract/errors/fr.json';
 import account from './account.json';
+import ai from './ai.json';
 import chat from './chat.json';
 import common from './common.json';
 import files from './files.json';
@@ -12,6 +13,7 @@ import school from './school.json';
 
 export default {
   account,
+  ai,
   chat,
   common,
   errors,

@@ -39,6 +39,22 @@ export default function GuidanceScreen(): ReactNode {
           onPress={() => navigate('Questionnaire')}
         />
       </Card>
+      <Rows>
+        <Row
+          icon="sparkles"
+          tone="info"
+          title={t('ai.coach.title')}
+          detail={t('ai.coach.hint')}
+          onPress={() => navigate('Coach')}
+        />
+        <Row
+          icon="layers"
+          tone="warning"
+          title={t('ai.studio.title')}
+          detail={t('ai.studio.hint')}
+          onPress={() => navigate('Studio')}
+        />
+      </Rows>
       <Tiles
         tiles={[
           {

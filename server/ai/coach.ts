@@ -1,0 +1,124 @@
+import { and, desc, eq, not } from 'drizzle-orm';
+import type { CoachQuestion, Exchange } from '../../contract/api/ai';
+import { limits } from '../../contract/limits';
+import { HOUR } from '../../contract/time';
+import type { Context } from '../context';
+import { countUse } from '../counters';
+import { one } from '../db/rows';
+import type { UserRow } from '../db/schema/accounts';
+import { coachExchanges } from '../db/schema/ai';
+import { pathSteps } from '../db/schema/guidance';
+import { anonymise } from './anonymise';
+import { ANSWER_TOKENS, coachMessages } from './coachPrompt';
+import { complete } from './complete';
+import { fixedAnswers } from './fixedAnswers';
+import { charge, fulfil, waiveCharge, type Charge } from './generations';
+import { findPassages } from './grounding';
+import { scopeOf, soundsDistressed, type Scope } from './scope';
+
+const RECALLED_EXCHANGES = 6;
+const NEXT_STEPS = 3;
+
+type Reply = Pick<Exchange, 'answer' | 'outcome' | 'sources'>;
+type Speak = (text: string) => void;
+
+async function groundedReply(
+  ctx: Context,
+  user: UserRow,
+  question: string,
+  speak: Speak,
+): Promise<Reply> {
+  const [history, steps, direct] = await Promise.all([
+    ctx.db
+      .select()
+      .from(coachExchanges)
+      .where(and(eq(coachExchanges.userId, user.id), eq(coachExchanges.outcome, 'answered')))
+      .orderBy(desc(coachExchanges.number))
+      .limit(RECALLED_EXCHANGES),
+    ctx.db
+      .select()
+      .from(pathSteps)
+      .where(and(eq(pathSteps.userId, user.id), not(pathSteps.deleted), not(pathSteps.done)))
+      .orderBy(pathSteps.order)
+      .limit(NEXT_STEPS),
+    findPassages(ctx, user, question),
+  ]);
+  // A follow-up such as "and how long does it take?" is about what came before.
+  const passages =
+    direct.length === 0 && history[0] ? await findPassages(ctx, user, history[0].question) : direct;
+
+  const preface = passages.length > 0 ? '' : fixedAnswers.noSource[user.language];
+  if (preface) speak(preface);
+  const messages = coachMessages(ctx, user, {
+    question,
+    passages,
+    history,
+    nextSteps: steps.map(step => step.title),
+  });
+  const written = await complete(
+    ctx,
+    { messages, maxTokens: ANSWER_TOKENS, temperature: 0.3 },
+    speak,
+  );
+  return {
+    outcome: 'answered',
+    answer: preface + written,
+    sources: passages.map(({ id, type, title }) => ({ id, type, title })),
+  };
+}
+
+/** A question that can't be charged for is still read, because it may be a call for help. */
+async function scopeWithoutCharge(ctx: Context, user: UserRow, question: string): Promise<Scope> {
+  const allowed =
+    ctx.gateways.model &&
+    (await countUse(ctx, `screening:${user.id}`, HOUR)) <= limits.unpaidReadingsPerHour;
+  return allowed ? scopeOf(ctx, question).catch(() => 'answered') : 'answered';
+}
+
+/** Settles the price. A refusal is thrown from here, before anything is streamed. */
+export async function acceptQuestion(
+  ctx: Context,
+  user: UserRow,
+  request: CoachQuestion,
+): Promise<(speak: Speak) => Promise<Exchange>> {
+  const question = anonymise(request.text, user);
+  let scope: Scope | undefined = soundsDistressed(request.text) ? 'help' : undefined;
+  const waive = (): Promise<Charge> => waiveCharge(ctx, user.id, request.requestId);
+
+  const charged = await (scope
+    ? waive()
+    : charge(ctx, user.id, request, 'coach', limits.questionCost).catch(
+        async (refusal: unknown) => {
+          scope = await scopeWithoutCharge(ctx, user, question);
+          if (scope === 'answered') throw refusal;
+          return waive();
+        },
+      ));
+
+  const { id } = charged.generation;
+  return async speak => {
+    let spoken = false;
+    await fulfil(ctx, charged, async () => {
+      const outcome = scope ?? (await scopeOf(ctx, question));
+      spoken = outcome === 'answered';
+      const reply =
+        outcome === 'answered'
+          ? await groundedReply(ctx, user, question, speak)
+          : { outcome, answer: fixedAnswers[outcome][user.language], sources: [] };
+      return {
+        free: outcome !== 'answered',
+        store: tx =>
+          tx.db
+            .insert(coachExchanges)
+            .values({ ...reply, id, userId: user.id, question: request.text, createdAt: tx.now() }),
+      };
+    });
+    const stored = await ctx.db
+      .select()
+      .from(coachExchanges)
+      .where(eq(coachExchanges.id, id))
+      .then(one);
+    if (!spoken) speak(stored.answer);
+    return stored;
+  };
+}
