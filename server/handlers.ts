@@ -1,9 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { routes } from '../contract/api';
 import { accountHandlers } from './accounts/routes';
 import { aiHandlers } from './ai/routes';
 import { chatHandlers } from './chat/routes';
 import { creditHandlers } from './credits/routes';
+import { examDates } from './db/schema/learning';
 import { earningHandlers } from './earnings/routes';
 import { fileHandlers } from './files/routes';
 import { guidanceHandlers } from './guidance/routes';
@@ -25,6 +26,13 @@ export const handlers: Handlers<typeof routes> = {
     email: settings.OPERATOR_EMAIL,
   }),
   'POST /sync': (ctx, call) => synchronise(ctx, call, call.body),
+  'GET /exam-dates': async (ctx, { query }) => ({
+    items: await ctx.db
+      .select()
+      .from(examDates)
+      .where(eq(examDates.country, query.country))
+      .orderBy(examDates.date),
+  }),
   ...accountHandlers,
   ...moduleHandlers,
   ...creditHandlers,

@@ -4,6 +4,7 @@ import { aiRoutes } from './ai';
 import { chatRoutes } from './chat';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
+import { examRoutes } from './exams';
 import { fileRoutes } from './files';
 import { guidanceRoutes } from './guidance';
 import { moduleRoutes } from './modules';
@@ -28,6 +29,7 @@ export const routes = {
   ...tutoringRoutes,
   ...guidanceRoutes,
   ...aiRoutes,
+  ...examRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { contentId, instant } from './fields';
+import { limits } from '../limits';
+import { reportReasons } from '../reports';
+import { contentId, instant, optionalText } from './fields';
 
 const seconds = z.int().min(0).max(1e9);
 export const version = z.int().min(1).max(1e6);
@@ -21,6 +23,13 @@ export const reviewWork = z.object({
   kind: z.literal('review'),
   itemId: contentId,
   right: z.boolean(),
+});
+
+export const mistakeWork = z.object({
+  kind: z.literal('mistake'),
+  subjectId: contentId,
+  reason: z.enum(reportReasons.content),
+  note: optionalText(limits.messageLength),
 });
 
 const answer = z.object({

@@ -5,7 +5,15 @@ import { studioSet } from './ai';
 import { unlock } from './credits';
 import { errorCode, phoneTime, uuid } from './fields';
 import { guidanceWork, pathStep, savedItem, vaeCheck } from './guidance';
-import { attempt, attemptWork, completion, completionWork, review, reviewWork } from './learning';
+import {
+  attempt,
+  attemptWork,
+  completion,
+  completionWork,
+  mistakeWork,
+  review,
+  reviewWork,
+} from './learning';
 import type { Routes } from './route';
 import { enrolment } from './tutoring';
 
@@ -14,6 +22,7 @@ const work = z.discriminatedUnion('kind', [
   attemptWork,
   completionWork,
   reviewWork,
+  mistakeWork,
   ...guidanceWork,
   z.object({ kind: z.literal('profile'), fields: profileEdit }),
 ]);

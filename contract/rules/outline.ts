@@ -18,6 +18,10 @@ export function quizIdOf(lessonId: string): string {
   return `${lessonId}.quiz`;
 }
 
+export function isPaperId(quizId: string): boolean {
+  return quizId === `${moduleIdOf(quizId)}.paper`;
+}
+
 /** The id of a lesson, quiz or question starts with its module's. */
 export function moduleIdOf(partId: string): string {
   return partId.replace(/\..*/, '');

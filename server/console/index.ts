@@ -5,6 +5,7 @@ import { consoleScript } from './assets/script';
 import { consoleStyles } from './assets/styles';
 import type { ConsoleEnv, Desk } from './desk';
 import { auditDesk } from './desks/audit';
+import { examDesk } from './desks/exams';
 import { inboxDesk } from './desks/inbox';
 import { mistakeDesk } from './desks/mistakes';
 import { moderationDesk } from './desks/moderation';
@@ -25,6 +26,7 @@ const desks: Desk[] = [
   userDesk,
   mistakeDesk,
   offerDesk,
+  examDesk,
   schoolDesk,
   staffDesk,
   auditDesk,

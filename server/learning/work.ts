@@ -1,14 +1,16 @@
 import { eq } from 'drizzle-orm';
 import type { WorkOf } from '../../contract/api/sync';
 import { gradeAttempt } from '../../contract/rules/grading';
-import { quizIdOf } from '../../contract/rules/outline';
+import { moduleIdOf, quizIdOf } from '../../contract/rules/outline';
 import type { Context } from '../context';
 import { one } from '../db/rows';
 import { attempts, completions } from '../db/schema/learning';
 import { markingKeys } from '../db/schema/modules';
 import { qualifyInvitee } from '../earnings/referrals';
 import { openVersion } from '../modules/access';
+import { readModule } from '../modules/catalogue';
 import { markingKey } from '../modules/published';
+import { fileReport } from '../reports';
 import type { Stamp } from '../sync/stamp';
 
 export async function saveAttempt(
@@ -22,6 +24,15 @@ export async function saveAttempt(
   await tx.db
     .insert(attempts)
     .values({ ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });
+}
+
+export async function reportMistake(
+  tx: Context,
+  work: WorkOf<'mistake'>,
+  { userId }: Stamp,
+): Promise<void> {
+  await readModule(tx, moduleIdOf(work.subjectId));
+  await fileReport(tx, { ...work, userId, kind: 'content' });
 }
 
 export async function saveCompletion(

@@ -9,7 +9,7 @@ import { sessions, type UserRow } from '../db/schema/accounts';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
 import { reviews } from '../db/schema/learning';
 import { syncReceipts } from '../db/schema/sync';
-import { saveAttempt, saveCompletion } from '../learning/work';
+import { reportMistake, saveAttempt, saveCompletion } from '../learning/work';
 import { editRecord } from './editRecord';
 import type { Stamp } from './stamp';
 
@@ -22,6 +22,8 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
       return saveCompletion(tx, work, stamp);
     case 'review':
       return tx.db.insert(reviews).values({ ...work, ...stamp, reviewedAt: stamp.at });
+    case 'mistake':
+      return reportMistake(tx, work, stamp);
     case 'pathStep':
       return editRecord(tx, pathSteps, work, stamp);
     case 'savedItem':

@@ -1,4 +1,5 @@
 // One import each: Lucide's index would add every icon, 1.6 MB, to the app.
+export { default as alarmClock } from 'lucide-react-native/icons/alarm-clock';
 export { default as arrowDown } from 'lucide-react-native/icons/arrow-down';
 export { default as arrowDownRight } from 'lucide-react-native/icons/arrow-down-right';
 export { default as arrowLeft } from 'lucide-react-native/icons/arrow-left';
@@ -53,6 +54,7 @@ export { default as landmark } from 'lucide-react-native/icons/landmark';
 export { default as languages } from 'lucide-react-native/icons/languages';
 export { default as laugh } from 'lucide-react-native/icons/laugh';
 export { default as layers } from 'lucide-react-native/icons/layers';
+export { default as layoutGrid } from 'lucide-react-native/icons/layout-grid';
 export { default as leaf } from 'lucide-react-native/icons/leaf';
 export { default as library } from 'lucide-react-native/icons/library';
 export { default as lightbulb } from 'lucide-react-native/icons/lightbulb';

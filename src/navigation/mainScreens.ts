@@ -5,6 +5,7 @@ import StudioSetScreen from '../screens/ai/StudioSetScreen';
 import BlockedScreen from '../screens/chat/BlockedScreen';
 import GroupScreen from '../screens/chat/GroupScreen';
 import ThreadScreen from '../screens/chat/ThreadScreen';
+import ExamScreen from '../screens/exam/ExamScreen';
 import BrowserScreen from '../screens/guidance/BrowserScreen';
 import OpportunitiesScreen from '../screens/guidance/OpportunitiesScreen';
 import OpportunityScreen from '../screens/guidance/OpportunityScreen';
@@ -44,6 +45,7 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Module: ModuleScreen,
   Lesson: LessonScreen,
   Quiz: QuizScreen,
+  Exam: ExamScreen,
   Result: ResultScreen,
   Attempts: AttemptsScreen,
   Downloads: DownloadsScreen,

@@ -24,6 +24,7 @@ export type StackRoutes = {
   Module: { moduleId: string };
   Lesson: { lessonId: string };
   Quiz: { quizId: string };
+  Exam: { quizId: string; attemptId?: string };
   Result: { attemptId: string };
   Attempts: { moduleId?: string };
   Downloads: undefined;

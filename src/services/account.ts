@@ -14,6 +14,8 @@ import { inBackground } from '../utils/inBackground';
 import { Api } from './api';
 import { Chat } from './chat';
 import { redeemUnfinished } from './credits';
+import { ExamRoom } from './examRoom';
+import { submitSitting } from './learning';
 import { createQueryClient, restoreQueries } from './queryClient';
 import { Session } from './session';
 import type { Transport } from './transport';
@@ -38,6 +40,7 @@ export class Account {
   readonly downloader: Downloader;
   readonly queries: QueryClient;
   readonly chat: Chat;
+  readonly exams: ExamRoom;
   /** Copies of what the server holds. Signing out clears them. */
   readonly cache: LocalStore;
   /** Unfinished work. Like the outbox, it waits for its owner's return. */
@@ -73,12 +76,15 @@ export class Account {
     });
     this.queries = createQueryClient(this.cache.within('queries'));
     this.chat = new Chat(this, transport.server);
+    this.exams = new ExamRoom(this.drafts.within('papers'), clock, paper =>
+      submitSitting(this, paper, paper),
+    );
   }
 
   async load(): Promise<void> {
     inBackground(this.parts.device.files.remove(this.passingFolder));
     await Promise.all([
-      this.replica.load(),
+      this.replica.load().then(() => this.exams.load()),
       this.chat.load(),
       restoreQueries(this.queries, this.cache.within('queries')),
     ]);
@@ -120,6 +126,7 @@ export class Account {
 
   stop(): void {
     this.sync.stop();
+    this.exams.stop();
     this.chat.line.close();
     this.queries.clear();
   }

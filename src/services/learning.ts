@@ -3,14 +3,15 @@ import type { Quiz } from '../../contract/api/modules';
 import { gradeAttempt } from '../../contract/rules/grading';
 import { moduleIdOf } from '../../contract/rules/outline';
 import type { Material } from '../offline/library';
+import type { Paper } from '../offline/paper';
 import { attemptOf, type Sitting } from '../offline/sitting';
 import type { Account } from './account';
 
-export interface OpenQuiz<S extends Sitting = Sitting> {
+export interface OpenQuiz {
   quiz: Quiz;
   material: Material;
   /** The sitting that was left unfinished, if any. */
-  saved?: S;
+  saved?: Sitting;
 }
 
 export function completeLesson(account: Account, lessonId: string): Promise<void> {
@@ -21,28 +22,33 @@ export function completeLesson(account: Account, lessonId: string): Promise<void
 }
 
 /** An unfinished sitting carries on with the version that it began on. */
-export async function openQuiz<S extends Sitting>(
+export async function openQuiz(
   account: Account,
   quizId: string,
-): Promise<OpenQuiz<S>> {
-  const read = async (version: number, saved?: S): Promise<OpenQuiz<S>> => {
+  begun?: Sitting,
+): Promise<OpenQuiz> {
+  const read = async (version: number, saved?: Sitting): Promise<OpenQuiz> => {
     const { part, material } = await account.library.read<Quiz>(quizId, version);
     return { quiz: part, material, saved };
   };
   const { module } = await account.downloader.open(moduleIdOf(quizId));
-  const saved = await account.drafts.get<S>(quizId);
-  const { attempts } = account.replica.state.getState().records;
+  if (begun) return read(begun.version, begun);
+  const saved = await account.drafts.get<Sitting>(quizId);
+  if (!saved || account.replica.state.getState().records.attempts?.[saved.id])
+    return read(module.version);
   // Its version is gone only if the user removed that download.
-  return saved && !attempts?.[saved.id]
-    ? read(saved.version, saved).catch(() => read(module.version))
-    : read(module.version);
+  return read(saved.version, saved).catch(() => read(module.version));
 }
 
 export function saveSitting(account: Account, sitting: Sitting): Promise<void> {
   return account.drafts.set({ [sitting.quizId]: sitting });
 }
 
-export async function submitSitting(account: Account, sitting: Sitting, quiz: Quiz): Promise<void> {
+export async function submitSitting(
+  account: Account,
+  sitting: Sitting,
+  quiz: Pick<Paper, 'questions'>,
+): Promise<void> {
   const now = account.clock.now();
   const work = attemptOf(sitting, now);
   const fields = {

@@ -316,6 +316,13 @@ CREATE TABLE "completions" (
 	CONSTRAINT "completions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "exam_dates" (
+	"country" text NOT NULL,
+	"exam" text NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "exam_dates_country_exam_pk" PRIMARY KEY("country","exam")
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,

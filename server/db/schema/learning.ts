@@ -1,5 +1,15 @@
-import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { Answer } from '../../../contract/api/learning';
+import { exams } from '../../../contract/schooling';
 import { instant } from './columns';
 import { synced, syncedKeys } from './sync';
 
@@ -36,4 +46,10 @@ export const reviews = pgTable(
     reviewedAt: instant().notNull(),
   },
   syncedKeys,
+);
+
+export const examDates = pgTable(
+  'exam_dates',
+  { country: text().notNull(), exam: text({ enum: exams }).notNull(), date: date().notNull() },
+  table => [primaryKey({ columns: [table.country, table.exam] })],
 );

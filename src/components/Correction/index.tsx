@@ -5,6 +5,7 @@ import type { Question } from '../../../contract/api/modules';
 import { isRight } from '../../../contract/rules/grading';
 import Button from '../Button';
 import Callout from '../Callout';
+import MistakeButton from '../MistakeButton';
 import QuestionView from '../QuestionView';
 import RichText from '../RichText';
 import Stack from '../Stack';
@@ -45,6 +46,7 @@ export default function Correction({
           onPress={() => navigation.navigate('Lesson', { lessonId })}
         />
       )}
+      {lessonId && <MistakeButton subjectId={question.id} />}
     </Stack>
   );
 }

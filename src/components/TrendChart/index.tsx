@@ -13,7 +13,7 @@ export interface ChartPoint {
 const WIDTH = 300;
 const TOP = 22;
 const BOTTOM = 122;
-const MOST_POINTS = 6;
+export const MOST_POINTS = 6;
 
 /** The latest marks out of `scale`, with a dashed line at the pass mark. */
 export default function TrendChart({

@@ -2,17 +2,20 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Reply } from '../../../contract/api';
 import type { Lesson, ListedModule, ModuleFilter } from '../../../contract/api/modules';
 import { moduleIdOf } from '../../../contract/rules/outline';
-import { DAY } from '../../../contract/time';
+import { DAY, MINUTE } from '../../../contract/time';
 import type { Material } from '../../offline/library';
 import { useAccount } from '../useAccount';
 import { useDownload } from '../useDownloads';
 import { useApiList, useApiQuery, useLocalQuery, type ListQuery } from './useApiQuery';
 
-export function useCatalogue({ adapted, ...filter }: ModuleFilter): ListQuery<ListedModule> {
+export function useCatalogue(
+  { adapted, ...filter }: ModuleFilter,
+  staleTime: number = 10 * MINUTE,
+): ListQuery<ListedModule> {
   return useApiList(
     'GET /modules',
     { query: { ...filter, adapted: adapted?.toString() } },
-    { keep: !filter.q },
+    { keep: !filter.q, staleTime },
   );
 }
 

@@ -3,6 +3,7 @@ import account from './account.json';
 import ai from './ai.json';
 import chat from './chat.json';
 import common from './common.json';
+import exam from './exam.json';
 import files from './files.json';
 import guidance from './guidance.json';
 import home from './home.json';
@@ -17,6 +18,7 @@ export default {
   chat,
   common,
   errors,
+  exam,
   files,
   guidance,
   home,

@@ -1,48 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firstName } from '../../../contract/rules/text';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Chip from '../../components/Chip';
+import Row from '../../components/Row';
+import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import { useAccount, useUser } from '../../hooks/useAccount';
-import { classFilter } from '../../utils/schooling';
+import { useTheme } from '../../theme';
+import CatalogueEntry from './CatalogueEntry';
 import ContinueLearning from './ContinueLearning';
+import OpenPapers from './OpenPapers';
 import OutboxNotice from './OutboxNotice';
+import ProfileSelector from './ProfileSelector';
+import UpcomingExams from './UpcomingExams';
 
 export default function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const user = useUser();
+  const { role, creditBalance } = useUser();
+  const { stacked } = useTheme();
+  const balance = (
+    <Chip
+      icon="coins"
+      label={t('common.credits', { count: creditBalance })}
+      onPress={() => navigation.navigate('Credits')}
+    />
+  );
   return (
     <Screen
-      title={t('home.hello', { name: firstName(user.name) })}
-      actions={
-        <Chip
-          icon="coins"
-          label={t('common.credits', { count: user.creditBalance })}
-          onPress={() => navigation.navigate('Credits')}
-        />
+      title={<ProfileSelector />}
+      actions={!stacked && balance}
+      onRefresh={() =>
+        Promise.all([account.sync.run(), account.refresh('GET /exam-dates', 'GET /modules')])
       }
-      onRefresh={() => account.sync.run()}
     >
+      {stacked && balance}
+      {role === 'parent' && (
+        <Rows>
+          <Row
+            icon="users"
+            tone="success"
+            title={t('home.children')}
+            detail={t('home.childrenHint')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Children' })}
+          />
+        </Rows>
+      )}
+      <OpenPapers />
       <OutboxNotice />
       <ContinueLearning />
-      <Card look="navy">
-        <Text variant="heading" role="heading" color="white">
-          {t('home.catalogue.title')}
-        </Text>
-        <Text color="white">{t('home.catalogue.hint')}</Text>
-        <Button
-          look="amber"
-          icon="library"
-          label={t('home.catalogue.open')}
-          onPress={() => navigation.navigate('Catalogue', classFilter(user))}
-        />
-      </Card>
+      <UpcomingExams />
+      <CatalogueEntry />
     </Screen>
   );
 }

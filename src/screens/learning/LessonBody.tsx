@@ -4,6 +4,7 @@ import type { Lesson } from '../../../contract/api/modules';
 import { splitLesson, type LessonBlock } from '../../../contract/rules/markup';
 import type { Language } from '../../../contract/schooling';
 import Callout from '../../components/Callout';
+import MistakeButton from '../../components/MistakeButton';
 import RichText from '../../components/RichText';
 import { useScrollProps } from '../../components/Screen/useScrollProps';
 import Text from '../../components/Text';
@@ -51,6 +52,7 @@ export default memo(function LessonBody({
           {lesson.title}
         </Text>
       }
+      ListFooterComponent={<MistakeButton subjectId={lesson.id} />}
       renderItem={({ item }) => <Block {...item} language={language} />}
     />
   );

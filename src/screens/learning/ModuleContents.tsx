@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Outline } from '../../../contract/api/modules';
+import { isPaperId } from '../../../contract/rules/outline';
 import Button from '../../components/Button';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
@@ -10,6 +11,7 @@ import Section from '../../components/Section';
 import type { ModuleOutline } from '../../hooks/queries/useModules';
 import { useRecords } from '../../hooks/useAccount';
 import { useAttempts, useLessonProgress } from '../../hooks/useProgress';
+import { details, formatDuration } from '../../i18n/format';
 
 export default function ModuleContents({
   outline,
@@ -21,6 +23,7 @@ export default function ModuleContents({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { module, lessons, quizzes } = outline;
+  const paper = quizzes.find(({ id }) => isPaperId(id));
   const completions = useRecords('completions');
   const attempts = useAttempts(module.id);
   const { done } = useLessonProgress(lessons);
@@ -59,8 +62,15 @@ export default function ModuleContents({
 
   return (
     <Section
-      title={t('learning.contents')}
-      hint={t('learning.lessonsDone', { count: done, total: lessons.length })}
+      title={t(paper ? 'exam.title' : 'learning.contents')}
+      hint={
+        paper?.minutes
+          ? details(
+              t('learning.questions', { count: paper.questionCount }),
+              formatDuration(paper.minutes * 60),
+            )
+          : t('learning.lessonsDone', { count: done, total: lessons.length })
+      }
     >
       {lessons.map((lesson, index) => (
         <Rows key={lesson.id}>

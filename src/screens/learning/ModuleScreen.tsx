@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPaperId } from '../../../contract/rules/outline';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Cover from '../../components/Cover';
@@ -39,6 +40,13 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
       </Screen>
     );
   const { module } = outline;
+  const paper = outline.quizzes.find(({ id }) => isPaperId(id));
+  const onward = paper
+    ? { label: t('exam.sit'), onPress: () => navigation.navigate('Exam', { quizId: paper.id }) }
+    : next && {
+        label: t(done ? 'common.continue' : 'common.start'),
+        onPress: () => navigation.navigate('Lesson', { lessonId: next.id }),
+      };
   return (
     <Screen
       title={module.title}
@@ -48,13 +56,7 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
         locked && latest ? (
           <UnlockBar module={latest} />
         ) : (
-          next && (
-            <Button
-              look="success"
-              label={done ? t('common.continue') : t('common.start')}
-              onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
-            />
-          )
+          onward && <Button look="success" {...onward} />
         )
       }
     >
