@@ -42,10 +42,10 @@ export const fileRoutes = {
     reply: z.object({ url: z.string() }),
   },
   'GET /files/:id': {
-    summary: 'Fetch a file, or a range of it, by its signed address',
+    summary: 'Fetch a file, a range of it or a small portrait, by its signed address',
     access: 'public',
     params: byUuid,
-    query: z.object({ token: text(1000) }),
+    query: z.object({ token: text(1000), size: z.enum(['whole', 'portrait']).default('whole') }),
     produces: 'application/octet-stream',
     reply: bytes,
   },

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import { line, optionalText, uuid } from './fields';
 import { studentNumber } from './school';
-import { calendarDay, decimal, oneOf } from './typedValues';
+import { calendarDay, decimal, oneOf, orBlank } from './typedValues';
 
 const year = z
   .string()
   .trim()
   .regex(/^20\d\d\D+(20)?\d\d$/, 'Expected a school year, such as 2026-2027')
-  .transform(typed => `${typed.slice(0, 4)}-20${typed.slice(-2)}`);
+  .transform(typed => `${typed.slice(0, 4)}-20${typed.slice(-2)}`)
+  .refine(
+    years => Number(years.slice(5)) === Number(years.slice(0, 4)) + 1,
+    'Expected two years that follow each other',
+  );
 
 function termSpelling(period: string, number: number): RegExp {
   const ordinal = `(${number}(er|e|eme|nd|st|rd)?|${['premier', 'deuxieme|second', 'troisieme'][number - 1]})`;
@@ -34,13 +38,14 @@ const mark = z
   .union([noMark, decimal(0, 1000)], 'Expected a mark of 0 or more, or null')
   .default(null);
 const remark = optionalText(500).nullish();
-const place = decimal(1, 100_000).pipe(z.int()).nullish();
+const place = orBlank(decimal(1, 100_000).pipe(z.int()).nullish());
+const optionalFile = orBlank(uuid.nullish());
 
 const subject = z.object({
   name: line(80),
   mark,
-  scale: scale.optional(),
-  coefficient: decimal(0, 100).default(1),
+  scale: orBlank(scale.optional()),
+  coefficient: orBlank(decimal(0, 100).default(1)),
   remark,
 });
 
@@ -51,11 +56,11 @@ export const reportCardRow = z
     term,
     subjects: z.array(subject).max(40),
     average: mark,
-    scale: scale.default(20),
+    scale: orBlank(scale.default(20)),
     rank: place,
     classSize: place,
     remark,
-    fileKey: uuid.nullish(),
+    fileKey: optionalFile,
   })
   .transform(card => ({
     ...card,
@@ -85,7 +90,7 @@ export const studentCardRow = z.object({
   name: line(80),
   className: line(40),
   validUntil: calendarDay,
-  photoKey: uuid.nullish(),
+  photoKey: optionalFile,
 });
 
 const reference = line(80);
@@ -93,7 +98,7 @@ export const documentRow = z.object({
   studentNumber,
   reference,
   title: line(120),
-  kind: z.enum(['certificate', 'other']).default('other'),
+  kind: orBlank(z.enum(['certificate', 'other']).default('other')),
   fileKey: uuid,
 });
 

@@ -11,14 +11,23 @@ export function decimal(min: number, max: number): z.ZodType<number, number | st
   return z.union([z.number(), written], 'Expected a number').pipe(z.number().min(min).max(max));
 }
 
+/** An optional cell, which counts as left out when it is blank. */
+export function orBlank<Cell extends z.ZodType>(cell: Cell): z.ZodType<z.output<Cell>> {
+  return z.preprocess(
+    typed => (typeof typed === 'string' && !typed.trim() ? undefined : typed),
+    cell,
+  );
+}
+
+// No word comes between them, and the last is not an hour.
+const threeNumbers = /^(\d+)\W+(\d+)\W+(\d+)(?![\d:h])/;
+
 /** A day, as `YYYY-MM-DD`. A year-last date is taken only when day and month can't be confused. */
 export const calendarDay = z
   .string()
   .transform((typed, context) => {
-    const [first = '', second = '', third = ''] = typed
-      .trim()
-      .split(/\D+/)
-      .map(part => part.padStart(2, '0'));
+    const parts = threeNumbers.exec(typed.trim())?.slice(1) ?? [];
+    const [first = '', second = '', third = ''] = parts.map(part => part.padStart(2, '0'));
     if (first.length === 4) return `${first}-${second}-${third}`;
     const [month = '', day = ''] = [first, second].sort();
     if (third && day <= '12' && day !== month)

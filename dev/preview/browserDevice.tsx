@@ -20,6 +20,7 @@ function pickFile(accept: string): Promise<PickedFile | null> {
               name: file.name,
               sizeBytes: file.size,
               appendTo: (form, field) => form.append(field, file),
+              discard: () => Promise.resolve(),
             }
           : null,
       );

@@ -1,5 +1,4 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { unescape } from 'node:querystring';
 import { line } from '../../contract/api/fields';
 import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
@@ -8,7 +7,7 @@ import { inTransaction, type Context } from '../context';
 import { one } from '../db/rows';
 import { documents, files, type FileRow } from '../db/schema/files';
 import { parseInput } from '../http/errors';
-import { inspectUpload } from './inspect';
+import { inspectUpload, nameOf } from './inspect';
 import { discardFiles, keepFiles, storeUpload } from './storage';
 
 type DocumentRow = typeof documents.$inferSelect;
@@ -30,8 +29,7 @@ export async function addDocument(
   upload: File,
   { kind, vaeItemId }: Pick<DocumentRow, 'kind' | 'vaeItemId'>,
 ): Promise<DocumentView> {
-  // React Native percent-encodes the names of the files that it sends.
-  const title = parseInput(line(255), unescape(upload.name) || 'Document');
+  const title = parseInput(line(255), nameOf(upload) || 'Document');
   const file = await storeUpload(ctx, { ownerId: userId }, await inspectUpload(upload));
   return inTransaction(ctx, async tx => {
     await lockUser(tx, userId);

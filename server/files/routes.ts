@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { fileRoutes } from '../../contract/api/files';
+import type { fileRoutes } from '../../contract/api/files';
 import { Failure } from '../../contract/errors';
 import { MINUTE } from '../../contract/time';
 import { readSession } from '../accounts/sessions';
@@ -10,7 +10,7 @@ import { files, type FileRow } from '../db/schema/files';
 import type { Handlers } from '../http/handlers';
 import { maySeeStudent } from '../schools/student';
 import { addDocument, deleteDocument, documentsOf } from './documents';
-import { sendFile } from './serve';
+import { sendFile, sendPortrait } from './serve';
 
 const LINK_LIFETIME = 5 * MINUTE;
 
@@ -48,6 +48,7 @@ export const fileHandlers: Handlers<typeof fileRoutes> = {
     if (claims?.fileId !== params.id) throw new Failure('forbidden');
     // The address only names its viewer. What they may see is decided now.
     const { user } = await readSession(ctx, claims.sid);
-    return sendFile(ctx, http, await fileFor(ctx, user.id, params.id));
+    const send = query.size === 'portrait' ? sendPortrait : sendFile;
+    return send(ctx, http, await fileFor(ctx, user.id, params.id));
   },
 };

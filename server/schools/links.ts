@@ -72,7 +72,8 @@ export async function confirmLink(
     .update(schoolLinks)
     .set({ status: 'linked', rejectionReason: null, linkedAt: link.linkedAt ?? ctx.now() })
     .where(which)
-    .catch(onDuplicate('student_number_taken'));
+    .returning()
+    .then(one, onDuplicate('student_number_taken'));
 }
 
 export async function rejectLink(

@@ -97,7 +97,21 @@ export function parentsOf(ctx: Context, student: Student): Promise<{ id: string;
     .where(and(isStudent(parentLinks, student), isActiveParent));
 }
 
-export function revokeParentLinks(ctx: Context, ...which: [SQL, ...SQL[]]): Promise<Student[]> {
+/** The child's unused codes go first, since a spare one would let the parent back in. */
+export async function revokeParentLinks(
+  ctx: Context,
+  ...which: [SQL, ...SQL[]]
+): Promise<Student[]> {
+  const leaving = await ctx.db
+    .select()
+    .from(parentLinks)
+    .where(and(...which, isActiveParent));
+  for (const link of leaving)
+    await markRevoked(ctx, isStudent(parentLinks, link), eq(parentLinks.status, 'pending'));
+  return markRevoked(ctx, ...which);
+}
+
+function markRevoked(ctx: Context, ...which: [SQL, ...SQL[]]): Promise<Student[]> {
   return ctx.db
     .update(parentLinks)
     .set({ status: 'revoked' })

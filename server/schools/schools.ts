@@ -7,17 +7,21 @@ import { onDuplicate, one } from '../db/rows';
 import { schools, type SchoolRow } from '../db/schema/schools';
 import { randomCode } from '../secrets';
 
+export function hashOfSchoolKey(key: string): string {
+  return hash('sha256', key);
+}
+
 /** The key is shown once. Only its hash is stored. */
 export function newSchoolKey(): { key: string; keyHash: string } {
   const key = `lsk_${randomBytes(32).toString('base64url')}`;
-  return { key, keyHash: hash('sha256', key) };
+  return { key, keyHash: hashOfSchoolKey(key) };
 }
 
 export async function schoolWithKey(ctx: Context, key: string): Promise<SchoolRow> {
   const [school] = await ctx.db
     .select()
     .from(schools)
-    .where(eq(schools.keyHash, hash('sha256', key)));
+    .where(eq(schools.keyHash, hashOfSchoolKey(key)));
   if (!school) throw new Failure('unauthorized');
   return school;
 }

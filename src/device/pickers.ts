@@ -3,6 +3,8 @@ export interface PickedFile {
   sizeBytes: number;
   /** Adds the file to a multipart upload. */
   appendTo(form: FormData, field: string): void;
+  /** Removes the copy that picking made, never the user's own file. */
+  discard(): Promise<void>;
 }
 
 /** Each gives `null` when the user backs out, and may fail with `permission_denied`. */

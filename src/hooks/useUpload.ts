@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { isPassing } from '../../contract/errors';
 import type { PickedFile } from '../device/pickers';
+import { inBackground } from '../utils/inBackground';
 import { useAction, type Action } from './useAction';
 import { usePhone } from './usePhone';
 
@@ -13,8 +14,16 @@ export function useUpload(
   const { pickers } = usePhone().device;
   const [progress, setProgress] = useState(0);
   const [unsent, setUnsent] = useState<PickedFile>();
+  const [picked] = useState(() => new Set<PickedFile>());
+  const lastAttempt = useRef(Promise.resolve());
 
-  const upload = useAction(async (source: FileSource | 'again') => {
+  // Picked copies leave with the sheet, once nothing is being sent.
+  useEffect(() => {
+    const discardAll = (): void => picked.forEach(file => inBackground(file.discard()));
+    return () => void lastAttempt.current.then(discardAll, discardAll);
+  }, [picked]);
+
+  async function attempt(source: FileSource | 'again'): Promise<void> {
     setProgress(0);
     setUnsent(undefined);
     const file =
@@ -22,10 +31,16 @@ export function useUpload(
         ? unsent
         : await (source === 'document' ? pickers.document() : pickers.photo(source));
     if (!file) return;
+    picked.add(file);
     await send(file, setProgress).catch((error: unknown) => {
       if (isPassing(error)) setUnsent(file);
       throw error;
     });
-  }, 'inline');
+  }
+
+  const upload = useAction(
+    (source: FileSource | 'again') => (lastAttempt.current = attempt(source)),
+    'inline',
+  );
   return { ...upload, progress, canRetry: !!unsent };
 }

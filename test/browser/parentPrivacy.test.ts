@@ -90,3 +90,9 @@ test('a parent’s phone has no offline copy, even if the app was killed on an o
   expect(await phone.text('Awa').count()).toBe(0);
   await expect.poll(tracesLeft).toEqual([]);
 });
+
+test('a parent’s phone fetches the child’s photo small', async () => {
+  const { phone } = await openReportCard();
+  const downloads = phone.network.requests.filter(line => line.includes('?token='));
+  expect(new Set(downloads.map(line => line.split('&')[1]))).toEqual(new Set(['size=portrait']));
+});

@@ -55,6 +55,9 @@ test('a subject takes the scale of its card and a weight of 1', () => {
 test('a blank optional cell counts as left out', () => {
   const blanks = [{ average: '' }, { rank: '' }, { classSize: '' }, { fileKey: '' }];
   expect(blanks.filter(faultyField)).toEqual([]);
+  expect(read({ scale: ' ', ...maths({ scale: '', coefficient: '' }) }).subjects).toMatchObject([
+    { scale: 20, coefficient: 1 },
+  ]);
 });
 
 test.each([

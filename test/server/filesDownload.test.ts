@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../contract/time';
 import { formOf, linkedFamily, signedUrl } from '../support/school';
@@ -80,4 +81,20 @@ test('a revocation stops the parent’s download between two ranges, and not the
   await pupil.call(`DELETE /parent-links/${parentLink.id}`);
   expect((await get(parents, { range: 'bytes=10-' })).status).toBe(404);
   expect((await get(pupils, { range: 'bytes=10-' })).status).toBe(206);
+});
+
+test('a large photo can be fetched as a portrait of a few kB, and a PDF can’t', async () => {
+  const { owner, url } = await uploaded();
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+  const photo = await sharp({ create: { width: 1500, height: 2000, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  const { fileKey } = await owner.call(
+    'POST /documents',
+    formOf({ file: new File([photo], 'a.jpg') }),
+  );
+  const { body } = await get(`${await signedUrl(owner, fileKey)}&size=portrait`);
+  expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 160, height: 192 });
+  expect(body.length).toBeLessThan(8000);
+  expect((await get(`${url}&size=portrait`)).code).toBe('not_found');
 });

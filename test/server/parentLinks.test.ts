@@ -150,3 +150,13 @@ test('of three children at two schools, revoking one leaves the other two', asyn
     { name: 'Fanta Traoré', schoolName: lycee.name, records: { reportCards: [{ average: 17 }] } },
   ]);
 });
+
+test('a revocation spares a classmate’s code, and repeating it spares newer ones', async () => {
+  const { school, parent, parentLink } = await linkedFamily(server);
+  const classmates = await school.invitation('00418');
+  await parent.call(`DELETE /parent-links/${parentLink.id}`);
+  const newer = await school.invitation();
+  await parent.call(`DELETE /parent-links/${parentLink.id}`);
+  expect(await refusalOfNewParent(classmates)).toBeUndefined();
+  expect(await refusalOfNewParent(newer)).toBeUndefined();
+});

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { Failure, type ErrorReply } from '../../../contract/errors';
 import { DAY } from '../../../contract/time';
 import type { Context } from '../../../server/context';
-import { rotateSchoolKey, schoolWithCode } from '../../../server/schools/schools';
+import { schools } from '../../../server/db/schema/schools';
+import { hashOfSchoolKey, schoolWithCode } from '../../../server/schools/schools';
+import { keyedHash } from '../../../server/secrets';
 import { samplePdf, samplePortrait } from './sampleFiles';
 
 export const demoSchool = { name: 'Collège de démonstration', code: 'DEMO', country: 'BF' };
@@ -23,10 +26,15 @@ export class DemoSchoolPlatform {
     private readonly key: string,
   ) {}
 
-  /** No key is kept, so each use gets a new one. */
+  /** Sets the same key each time, so that no use locks another out. */
   static async connect(ctx: Context, serverUrl: string): Promise<DemoSchoolPlatform> {
     const { id } = await schoolWithCode(ctx, demoSchool.code);
-    return new DemoSchoolPlatform(serverUrl, (await rotateSchoolKey(ctx, id)).key);
+    const key = `lsk_${keyedHash(ctx, 'demo school', id)}`;
+    await ctx.db
+      .update(schools)
+      .set({ keyHash: hashOfSchoolKey(key) })
+      .where(eq(schools.id, id));
+    return new DemoSchoolPlatform(serverUrl, key);
   }
 
   async call<Result>(method: string, path: string, body?: object): Promise<Result> {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnDocument } from '../../../contract/api/files';
 import type { PickedFile } from '../../device/pickers';
+import { keptPath } from '../../hooks/queries/useFile';
 import { useDocuments } from '../../hooks/queries/useSchool';
 import { useAccount } from '../../hooks/useAccount';
 import { usePhone } from '../../hooks/usePhone';
@@ -35,10 +36,7 @@ export default function OwnDocuments({ vaeItemId }: { vaeItemId?: string }): Rea
 
   async function remove({ id }: OwnDocument): Promise<void> {
     await account.api.call('DELETE /documents/:id', { params: { id } });
-    await Promise.all([
-      account.refresh('GET /documents'),
-      files.remove(`${account.folder}/kept/${id}`),
-    ]);
+    await Promise.all([account.refresh('GET /documents'), files.remove(keptPath(account, id))]);
   }
 
   return (

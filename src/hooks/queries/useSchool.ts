@@ -1,16 +1,47 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Reply } from '../../../contract/api';
-import type { LinkedChild, SchoolLink } from '../../../contract/api/school';
+import type { LinkedChild, SchoolLink, StudentRecords } from '../../../contract/api/school';
 import { SECOND } from '../../../contract/time';
+import { useAccount } from '../useAccount';
 import { useInterval } from '../useInterval';
+import { usePhone } from '../usePhone';
 import { narrow, type Loading } from './loading';
 import { useApiQuery, useRefetchOnFocus } from './useApiQuery';
+import { keptPath } from './useFile';
 
 const PENDING_CHECK = 20 * SECOND;
 
-export function useSchoolLinks(): UseQueryResult<Reply<'GET /school-links'>> {
-  return useApiQuery('GET /school-links', {}, { keep: true });
+type SchoolLinks = Reply<'GET /school-links'> & { etag?: string };
+
+function fileKeysOf(students: { records?: StudentRecords }[] = []): string[] {
+  return students
+    .flatMap(({ records }) => records ?? [])
+    .flatMap(({ reportCards, documents, card }) => [
+      ...reportCards,
+      ...documents,
+      { fileKey: card?.photoKey },
+    ])
+    .flatMap(({ fileKey }) => fileKey ?? []);
+}
+
+/** Kept on the phone. A file leaves it with the last record that names it. */
+export function useSchoolLinks(): UseQueryResult<SchoolLinks> {
+  const account = useAccount();
+  const { files } = usePhone().device;
+  return useQuery({
+    queryKey: ['GET /school-links', {}],
+    async queryFn({ client, queryKey }) {
+      const held = client.getQueryData<SchoolLinks>(queryKey);
+      const links = await account.api.revalidate('GET /school-links', {}, held);
+      const named = fileKeysOf(links.items);
+      const gone = fileKeysOf(held?.items).filter(key => !named.includes(key));
+      for (const key of gone) await files.remove(keptPath(account, key));
+      return links;
+    },
+    meta: { keep: true },
+    gcTime: Infinity,
+  });
 }
 
 export function useSchoolLink(id: string): Loading<SchoolLink> {
@@ -35,6 +66,13 @@ export function useChildren(): Loading<LinkedChild[]> {
 
 export function useChild(id: string): Loading<LinkedChild> {
   return narrow(useChildren(), children => children.find(child => child.id === id));
+}
+
+/** The child whose records name this file. */
+export function useChildWithFile(fileKey: string): Loading<LinkedChild> {
+  return narrow(useChildren(), children =>
+    children.find(child => fileKeysOf([child]).includes(fileKey)),
+  );
 }
 
 export function useDocuments(): UseQueryResult<Reply<'GET /documents'>> {

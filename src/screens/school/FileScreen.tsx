@@ -7,6 +7,7 @@ import Notice from '../../components/Notice';
 import ProgressBar from '../../components/ProgressBar';
 import Screen from '../../components/Screen';
 import { useFile } from '../../hooks/queries/useFile';
+import { useChildWithFile } from '../../hooks/queries/useSchool';
 import { useAction } from '../../hooks/useAction';
 import { usePhone } from '../../hooks/usePhone';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,10 +18,11 @@ const extensions: Record<string, string> = {
   'image/png': 'png',
 };
 
-export default function FileScreen({ route }: ScreenProps<'File'>): ReactNode {
+type Props = ScreenProps<'File'>['route']['params'];
+
+function OpenFile({ fileKey, title, mime, keep }: Props): ReactNode {
   const { t } = useTranslation();
   const { share, viewers } = usePhone().device;
-  const { fileKey, title, mime, keep } = route.params;
   const file = useFile(fileKey, keep);
   const [unreadable, setUnreadable] = useState(false);
   const save = useAction((uri: string) =>
@@ -61,4 +63,19 @@ export default function FileScreen({ route }: ScreenProps<'File'>): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Closes once the parent no longer follows the child. */
+function ChildFile(props: Props): ReactNode {
+  const child = useChildWithFile(props.fileKey);
+  if (child.data) return <OpenFile {...props} />;
+  return (
+    <Screen title={props.title}>
+      <Loaded query={child} />
+    </Screen>
+  );
+}
+
+export default function FileScreen({ route: { params } }: ScreenProps<'File'>): ReactNode {
+  return params.keep ? <OpenFile {...params} /> : <ChildFile {...params} />;
 }

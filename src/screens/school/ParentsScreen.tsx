@@ -31,6 +31,8 @@ export default function ParentsScreen({ route }: ScreenProps<'Parents'>): ReactN
 
   async function revoke(id: string): Promise<void> {
     await account.api.call('DELETE /parent-links/:id', { params: { id } });
+    // Unused codes end with a revocation.
+    setIssued(undefined);
     await account.refresh('GET /school-links');
   }
 

@@ -12,7 +12,7 @@ interface Props {
 }
 
 function Photo({ name, photoKey, size, keep }: Props & { photoKey: string }): ReactNode {
-  const uri = useFile(photoKey, keep).data;
+  const uri = useFile(photoKey, keep, 'portrait').data;
   return uri ? (
     <Image
       aria-label={name}
