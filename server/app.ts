@@ -9,12 +9,14 @@ import { mountRoutes } from './http/mount';
 import { openApiDocument } from './http/openapi';
 import { sendJson } from './http/replies';
 import { logRequests, type HttpEnv } from './http/request';
+import { createDeletionPage } from './privacy/deletionPage';
 
 export function createApp(ctx: Context): Hono<HttpEnv> {
   const app = new Hono<HttpEnv>();
   app.use(logRequests(ctx));
   mountRoutes(app, ctx, routes, handlers);
   app.route('/console', createConsole(ctx));
+  app.route('/delete-account', createDeletionPage(ctx));
 
   const document = openApiDocument(routes);
   app.get('/openapi.json', http => sendJson(http, document));

@@ -6,10 +6,12 @@ import { chatHandlers } from './chat/routes';
 import { creditHandlers } from './credits/routes';
 import { examDates } from './db/schema/learning';
 import { earningHandlers } from './earnings/routes';
+import { familyHandlers } from './family/routes';
 import { fileHandlers } from './files/routes';
 import { guidanceHandlers } from './guidance/routes';
 import type { Handlers } from './http/handlers';
 import { moduleHandlers } from './modules/routes';
+import { privacyHandlers } from './privacy/routes';
 import { schoolPlatformHandlers } from './schools/platformRoutes';
 import { schoolHandlers } from './schools/routes';
 import { synchronise } from './sync/synchronise';
@@ -44,4 +46,6 @@ export const handlers: Handlers<typeof routes> = {
   ...tutoringHandlers,
   ...guidanceHandlers,
   ...aiHandlers,
+  ...familyHandlers,
+  ...privacyHandlers,
 };

@@ -8,6 +8,7 @@ import { finishPurchases, reclaimRefunds } from './credits/purchases';
 import { jobRuns } from './db/schema/service';
 import { advancePayouts } from './earnings/payouts';
 import { removeDiscardedFiles } from './files/storage';
+import { purgeDeleted } from './privacy/deletion';
 
 interface Job {
   everyMs: number;
@@ -21,6 +22,7 @@ export const jobs: Record<string, Job> = {
   purchases: { everyMs: MINUTE, run: finishPurchases },
   storeRefunds: { everyMs: HOUR, run: reclaimRefunds },
   files: { everyMs: MINUTE, run: removeDiscardedFiles },
+  purge: { everyMs: 10 * MINUTE, run: purgeDeleted },
   codes: { everyMs: HOUR, run: dropOldCodes },
   counters: { everyMs: HOUR, run: dropExpiredCounters },
 };

@@ -41,6 +41,11 @@ export const user = profile.extend({
   role: profile.shape.role.nullable(),
   name: z.string(),
   country: z.string().nullable(),
+  /** Set on a family profile. */
+  holderId: z.string().nullable(),
+  profileCount: z.int(),
+  /** Changes with the PIN, and is null without one. */
+  pinId: z.string().nullable(),
   creditBalance: z.int(),
   referralCode: z.string(),
   createdAt: instant,

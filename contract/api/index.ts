@@ -5,9 +5,11 @@ import { chatRoutes } from './chat';
 import { creditRoutes } from './credits';
 import { earningRoutes } from './earnings';
 import { examRoutes } from './exams';
+import { familyRoutes } from './family';
 import { fileRoutes } from './files';
 import { guidanceRoutes } from './guidance';
 import { moduleRoutes } from './modules';
+import { privacyRoutes } from './privacy';
 import type { Sent } from './route';
 import { schoolRoutes } from './school';
 import { schoolPlatformRoutes } from './schoolPlatform';
@@ -30,6 +32,8 @@ export const routes = {
   ...guidanceRoutes,
   ...aiRoutes,
   ...examRoutes,
+  ...familyRoutes,
+  ...privacyRoutes,
 };
 
 export type RouteName = keyof typeof routes;

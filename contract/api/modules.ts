@@ -23,6 +23,7 @@ const module = z.object({
 const listedModule = module.extend({
   /** What a download costs in data: the compressed text and the media. */
   sizeBytes: z.int(),
+  mediaBytes: z.int(),
 });
 
 const lesson = z.object({

@@ -1,4 +1,4 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Tokens } from '../../contract/api/accounts';
 import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
@@ -37,10 +37,11 @@ export async function openSession(
   ctx: Context,
   userId: string,
   deviceName: string,
+  openedBy?: string,
 ): Promise<Tokens> {
   const session = await ctx.db
     .insert(sessions)
-    .values({ userId, deviceName, createdAt: ctx.now(), seenAt: ctx.now() })
+    .values({ userId, deviceName, openedBy, createdAt: ctx.now(), seenAt: ctx.now() })
     .returning()
     .then(one);
   return issueTokens(ctx, session);
@@ -65,6 +66,14 @@ export async function endSessions(ctx: Context, ...which: [SQL, ...SQL[]]): Prom
     .delete(sessions)
     .where(and(...which))
     .returning();
+  if (ended.length > 0)
+    await endSessions(
+      ctx,
+      inArray(
+        sessions.openedBy,
+        ended.map(({ id }) => id),
+      ),
+    );
   afterCommit(ctx, () => ended.forEach(({ id }) => ctx.live.in(id).disconnectSockets(true)));
 }
 
@@ -97,6 +106,7 @@ export async function authenticate(ctx: Context, accessToken: string): Promise<S
   if (session.seenAt < fromNow(ctx, -12 * HOUR)) {
     await ctx.db.update(sessions).set({ seenAt: ctx.now() }).where(eq(sessions.id, session.id));
     await updateUser(ctx, user.id, { activeAt: ctx.now() });
+    if (user.holderId) await updateUser(ctx, user.holderId, { activeAt: ctx.now() });
   }
   return signedIn;
 }

@@ -1,4 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
+import { sum } from '../../contract/rules/numbers';
 import { outlineOf } from '../../contract/rules/outline';
 import type { Db } from '../db/connect';
 import { markingKeys, media, modules, packs } from '../db/schema/modules';
@@ -41,11 +42,11 @@ async function publishVersion(tx: Db, source: SourceModule, next: number): Promi
   const pack = await buildPack(source, next);
   const compressed = await compressPack(pack);
   const { id: moduleId, version, creditCost, ...listed } = pack.module;
-  const sizeBytes = pack.media.reduce((sum, one) => sum + one.sizeBytes, compressed.gzip.length);
+  const mediaBytes = sum(pack.media.map(medium => medium.sizeBytes));
   const row = {
     version,
     creditCost,
-    listing: { ...listed, sizeBytes },
+    listing: { ...listed, mediaBytes, sizeBytes: compressed.gzip.length + mediaBytes },
     outline: outlineOf(pack),
     fingerprint: source.fingerprint,
     retired: false,

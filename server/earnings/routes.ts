@@ -4,13 +4,15 @@ import { firstName } from '../../contract/rules/text';
 import { inTransaction } from '../context';
 import { users } from '../db/schema/accounts';
 import { referrals, withdrawals } from '../db/schema/earnings';
+import { requireHolder, requireNoPause } from '../family/permissions';
 import type { Handlers } from '../http/handlers';
 import { newestFirst } from '../http/paging';
 import { payoutTerms } from './referrals';
 import { requestWithdrawal } from './withdrawals';
 
 export const earningHandlers: Handlers<typeof earningRoutes> = {
-  async 'GET /referrals'(ctx, { user, query }) {
+  async 'GET /referrals'(ctx, { user, session, query }) {
+    requireHolder({ user, session });
     const { items, nextCursor } = await newestFirst(
       ctx.db
         .select({ referral: referrals, name: users.name })
@@ -39,6 +41,9 @@ export const earningHandlers: Handlers<typeof earningRoutes> = {
       numberOf: row => row.number,
       ...query,
     }),
-  'POST /withdrawals': (ctx, { user, body }) =>
-    inTransaction(ctx, tx => requestWithdrawal(tx, user.id, body)),
+  async 'POST /withdrawals'(ctx, call) {
+    requireHolder(call);
+    requireNoPause(ctx, call);
+    return inTransaction(ctx, tx => requestWithdrawal(tx, call.user.id, call.body));
+  },
 };

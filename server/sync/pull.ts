@@ -11,7 +11,7 @@ import { attempts, completions, reviews } from '../db/schema/learning';
 import { enrolments } from '../db/schema/tutoring';
 import { shortHash } from '../http/replies';
 
-const syncedTables = {
+export const syncedTables = {
   attempts,
   completions,
   unlocks,

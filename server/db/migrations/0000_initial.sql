@@ -2,6 +2,8 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"device_name" text NOT NULL,
+	"opened_by" uuid,
+	"pin_id" uuid,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"worked_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -24,6 +26,10 @@ CREATE TABLE "users" (
 	"former_phone" text,
 	"holder_id" uuid,
 	"seat" integer DEFAULT 0 NOT NULL,
+	"profile_count" integer DEFAULT 0 NOT NULL,
+	"pin_id" uuid,
+	"pin_hash" text,
+	"paused_until" timestamp (3) with time zone,
 	"role" text,
 	"name" text DEFAULT '' NOT NULL,
 	"country" text,
@@ -564,8 +570,10 @@ ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_module_id_modules_id_fk" F
 ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_tutor_id_staff_id_fk" FOREIGN KEY ("tutor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tutor_slots" ADD CONSTRAINT "tutor_slots_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_opened_by_index" ON "sessions" USING btree ("opened_by") WHERE "sessions"."opened_by" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_destination_hash_index" ON "sign_in_codes" USING btree ("destination_hash");--> statement-breakpoint
 CREATE INDEX "users_holder_id_index" ON "users" USING btree ("holder_id") WHERE "users"."holder_id" is not null;--> statement-breakpoint
+CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_former_phone_index" ON "users" USING btree ("former_phone") WHERE "users"."former_phone" is not null;--> statement-breakpoint
 CREATE INDEX "coach_exchanges_user_id_number_index" ON "coach_exchanges" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "generations_deadline_index" ON "generations" USING btree ("deadline") WHERE status = 'running';--> statement-breakpoint

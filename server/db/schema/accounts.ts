@@ -17,6 +17,11 @@ export const users = pgTable(
     holderId: uuid(),
     /** A profile's place in its family, from 1. The holder's is 0. */
     seat: integer().notNull().default(0),
+    profileCount: integer().notNull().default(0),
+    pinId: uuid(),
+    pinHash: text(),
+    /** After a PIN reset, money stays put until then. */
+    pausedUntil: instant(),
     role: text({ enum: roles }),
     name: text().notNull().default(''),
     country: text(),
@@ -45,6 +50,7 @@ export const users = pgTable(
   table => [
     check('credits_not_negative', sql`${table.creditBalance} >= 0`),
     index().on(table.holderId).where(isNotNull(table.holderId)),
+    index().on(table.deletionRequestedAt).where(isNotNull(table.deletionRequestedAt)),
     check('earnings_not_negative', sql`${table.earnings} >= 0`),
     index().on(table.formerPhone).where(isNotNull(table.formerPhone)),
   ],
@@ -66,6 +72,10 @@ export const sessions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     ...ownedByUser,
     deviceName: text().notNull(),
+    /** For a family profile: the holder's sign-in on the same phone. */
+    openedBy: uuid(),
+    /** The PIN that was entered on this phone. */
+    pinId: uuid(),
     /** The newest refresh token that has been used. An older one means that it was stolen. */
     generation: integer().notNull().default(0),
     /** When this phone's latest synced work was done. */
@@ -73,7 +83,7 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
     seenAt: instant().notNull(),
   },
-  table => [index().on(table.userId)],
+  table => [index().on(table.userId), index().on(table.openedBy).where(isNotNull(table.openedBy))],
 );
 
 export type SessionRow = typeof sessions.$inferSelect;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { typedCode, typedContact, user } from './accounts';
+import { bytes, byUuid, instant, nothing, page } from './fields';
+import type { Routes } from './route';
+
+const signIn = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  seenAt: instant,
+  current: z.boolean(),
+});
+
+export const privacyRoutes = {
+  'PUT /me/contact': {
+    summary: 'Add or change my number or e-mail, with a code sent to it',
+    body: typedContact.extend({ code: typedCode }),
+    reply: user,
+  },
+  'GET /me/sessions': { summary: 'List my signed-in devices', reply: page(signIn) },
+  'DELETE /me/sessions/:id': { summary: 'Sign a device out', params: byUuid, reply: nothing },
+  'GET /me/export': {
+    summary: 'Download my records and files',
+    produces: 'application/zip',
+    reply: bytes,
+  },
+  'DELETE /me': { summary: 'Delete my account and its family profiles', reply: nothing },
+} satisfies Routes;
