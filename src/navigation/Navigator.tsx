@@ -29,7 +29,11 @@ export default function Navigator({
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          freezeOnBlur: true,
+          animation: reducedMotion ? 'none' : 'default',
+        }}
       >
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

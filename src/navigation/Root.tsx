@@ -1,23 +1,31 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { MINUTE } from '../../contract/time';
 import Gradient from '../components/Gradient';
 import { useLocalQuery } from '../hooks/queries/useApiQuery';
 import { AccountContext, useAccount, useUser } from '../hooks/useAccount';
 import { useForeground } from '../hooks/useForeground';
 import { usePhone } from '../hooks/usePhone';
 import CodeScreen from '../screens/auth/CodeScreen';
+import LockScreen from '../screens/auth/LockScreen';
 import ProfileSetupScreen from '../screens/auth/ProfileSetupScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import LegalScreen from '../screens/me/LegalScreen';
 import { mainScreens } from './mainScreens';
 import Navigator from './Navigator';
 import { openingState } from './reopening';
 
+const RELOCK_AFTER = 5 * MINUTE;
+
 function SignedIn(): ReactNode {
   const account = useAccount();
   const opening = useLocalQuery(['opening'], () => openingState(account));
-  if (!useUser().role)
-    return <Navigator key="setup" screens={{ ProfileSetup: ProfileSetupScreen }} />;
+  const { role, pinId } = useUser();
+  const { openFor } = useStore(account.pin.state);
+  if (pinId && !openFor.includes(pinId))
+    return <Navigator key="lock" screens={{ Lock: LockScreen }} />;
+  if (!role) return <Navigator key="setup" screens={{ ProfileSetup: ProfileSetupScreen }} />;
   return opening.isPending ? (
     <Gradient name="wash" />
   ) : (
@@ -28,9 +36,13 @@ function SignedIn(): ReactNode {
 export default function Root(): ReactNode {
   const phone = usePhone();
   const { active } = useStore(phone.roster);
-  useForeground(() => phone.wake());
+  useForeground(awayMs => {
+    if (awayMs > RELOCK_AFTER) active?.pin.close();
+    phone.wake();
+  });
 
-  if (!active) return <Navigator screens={{ Welcome: WelcomeScreen, Code: CodeScreen }} />;
+  if (!active)
+    return <Navigator screens={{ Welcome: WelcomeScreen, Code: CodeScreen, Legal: LegalScreen }} />;
   return (
     <AccountContext key={active.id} value={active}>
       <QueryClientProvider client={active.queries}>

@@ -6,6 +6,9 @@ import BlockedScreen from '../screens/chat/BlockedScreen';
 import GroupScreen from '../screens/chat/GroupScreen';
 import ThreadScreen from '../screens/chat/ThreadScreen';
 import ExamScreen from '../screens/exam/ExamScreen';
+import AddProfileScreen from '../screens/family/AddProfileScreen';
+import FamilyScreen from '../screens/family/FamilyScreen';
+import PinScreen from '../screens/family/PinScreen';
 import BrowserScreen from '../screens/guidance/BrowserScreen';
 import OpportunitiesScreen from '../screens/guidance/OpportunitiesScreen';
 import OpportunityScreen from '../screens/guidance/OpportunityScreen';
@@ -22,12 +25,23 @@ import ModuleScreen from '../screens/learning/ModuleScreen';
 import QuizScreen from '../screens/learning/QuizScreen';
 import ResultScreen from '../screens/learning/ResultScreen';
 import TutoringScreen from '../screens/learning/TutoringScreen';
+import ContactScreen from '../screens/me/ContactScreen';
+import DeleteAccountScreen from '../screens/me/DeleteAccountScreen';
+import DevicesScreen from '../screens/me/DevicesScreen';
+import DisplayScreen from '../screens/me/DisplayScreen';
 import DownloadsScreen from '../screens/me/DownloadsScreen';
+import EditProfileScreen from '../screens/me/EditProfileScreen';
+import HelpScreen from '../screens/me/HelpScreen';
+import LegalScreen from '../screens/me/LegalScreen';
+import SecurityScreen from '../screens/me/SecurityScreen';
 import UnsentWorkScreen from '../screens/me/UnsentWorkScreen';
 import BuyCreditsScreen from '../screens/money/BuyCreditsScreen';
 import CreditsScreen from '../screens/money/CreditsScreen';
 import ReferralsScreen from '../screens/money/ReferralsScreen';
 import WithdrawScreen from '../screens/money/WithdrawScreen';
+import MistakesScreen from '../screens/revision/MistakesScreen';
+import ProgressScreen from '../screens/revision/ProgressScreen';
+import RevisionScreen from '../screens/revision/RevisionScreen';
 import AddChildScreen from '../screens/school/AddChildScreen';
 import ChildReportCardScreen from '../screens/school/ChildReportCardScreen';
 import ChildScreen from '../screens/school/ChildScreen';
@@ -39,7 +53,7 @@ import ReportCardScreen from '../screens/school/ReportCardScreen';
 import type { Screens } from './Navigator';
 import Tabs from './Tabs';
 
-export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSetup'>> = {
+export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSetup' | 'Lock'>> = {
   Tabs,
   Catalogue: CatalogueScreen,
   Module: ModuleScreen,
@@ -48,8 +62,22 @@ export const mainScreens: Required<Omit<Screens, 'Welcome' | 'Code' | 'ProfileSe
   Exam: ExamScreen,
   Result: ResultScreen,
   Attempts: AttemptsScreen,
+  Revision: RevisionScreen,
+  Progress: ProgressScreen,
+  Mistakes: MistakesScreen,
+  EditProfile: EditProfileScreen,
   Downloads: DownloadsScreen,
   UnsentWork: UnsentWorkScreen,
+  Display: DisplayScreen,
+  Security: SecurityScreen,
+  Contact: ContactScreen,
+  Devices: DevicesScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Help: HelpScreen,
+  Legal: LegalScreen,
+  Family: FamilyScreen,
+  AddProfile: AddProfileScreen,
+  Pin: PinScreen,
   Credits: CreditsScreen,
   BuyCredits: BuyCreditsScreen,
   Referrals: ReferralsScreen,

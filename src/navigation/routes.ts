@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ModuleFilter } from '../../contract/api/modules';
 import type { OpportunityType } from '../../contract/guidance';
 import type { StudioKind } from '../../contract/studio';
+import type { PlannedItem } from '../offline/revision/plan';
 import type { ProfileDraft } from '../utils/schooling';
 
 export type TabRoutes = {
@@ -18,6 +19,7 @@ export type StackRoutes = {
   Welcome: undefined;
   Code: { sentTo: string; membersOnly: boolean; referralCode: string };
   ProfileSetup: { step: number; draft: ProfileDraft } | undefined;
+  Lock: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Catalogue: ModuleFilter | undefined;
@@ -27,8 +29,23 @@ export type StackRoutes = {
   Exam: { quizId: string; attemptId?: string };
   Result: { attemptId: string };
   Attempts: { moduleId?: string };
+  Revision: { items: PlannedItem[] };
+  Progress: undefined;
+  Mistakes: undefined;
+
+  EditProfile: undefined;
   Downloads: undefined;
   UnsentWork: undefined;
+  Display: undefined;
+  Security: undefined;
+  Contact: { kind: 'phone' | 'email' };
+  Devices: undefined;
+  DeleteAccount: undefined;
+  Help: undefined;
+  Legal: { page: 'privacy' | 'terms' };
+  Family: undefined;
+  AddProfile: undefined;
+  Pin: undefined;
 
   Credits: undefined;
   BuyCredits: undefined;

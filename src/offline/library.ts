@@ -1,5 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import type { Lesson, Outline, Pack, Quiz } from '../../contract/api/modules';
+import type {
+  Lesson,
+  ListedModule,
+  Outline,
+  Pack,
+  Question,
+  Quiz,
+} from '../../contract/api/modules';
 import { Failure } from '../../contract/errors';
 import { moduleIdOf, outlineOf } from '../../contract/rules/outline';
 import type { Files } from '../device/files';
@@ -7,6 +14,8 @@ import { FORMAT, type LocalStore } from './localStore';
 
 /** A module whose text is on the phone. */
 export interface Download extends Pick<Pack, 'module' | 'media'>, Outline {
+  /** Its questions, for planning revision without reading them. */
+  items: Pick<Question, 'id' | 'parentId'>[];
   textBytes: number;
   /** The keys of the media that have arrived. */
   savedMedia: string[];
@@ -23,6 +32,10 @@ export function isComplete({ media, savedMedia }: Download): boolean {
 
 export function isOpenTo(download: Download, userId: string): boolean {
   return download.module.creditCost === 0 || download.holders.includes(userId);
+}
+
+export function downloadBytes({ sizeBytes, mediaBytes }: ListedModule, textOnly: boolean): number {
+  return textOnly ? sizeBytes - mediaBytes : sizeBytes;
 }
 
 export function storedBytes({ textBytes, media, savedMedia }: Download): number {
@@ -66,6 +79,9 @@ export class Library {
       module,
       media,
       holders,
+      items: pack.quizzes.flatMap(quiz =>
+        quiz.questions.map(({ id, parentId }) => ({ id, parentId })),
+      ),
       savedMedia: [],
       textBytes: JSON.stringify(pack).length,
     };

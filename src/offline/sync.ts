@@ -20,6 +20,7 @@ export class Sync {
     private readonly replica: Replica,
     private readonly api: Api,
     private readonly clock: Clock,
+    private readonly onSynced: () => void,
   ) {}
 
   /** Resolves once a request made after this call has left nothing to send or fetch. */
@@ -56,6 +57,7 @@ export class Sync {
         done = !more && !this.wanted && this.replica.pending().length === 0;
       }
       this.failures = 0;
+      this.onSynced();
     } finally {
       this.running = undefined;
       if (!done) this.keepTrying();

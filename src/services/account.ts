@@ -16,6 +16,7 @@ import { Chat } from './chat';
 import { redeemUnfinished } from './credits';
 import { ExamRoom } from './examRoom';
 import { submitSitting } from './learning';
+import { PinLock } from './pinLock';
 import { createQueryClient, restoreQueries } from './queryClient';
 import { Session } from './session';
 import type { Transport } from './transport';
@@ -26,6 +27,7 @@ export interface AccountParts {
   transport: Transport;
   library: Library;
   wantsMedia(): boolean;
+  onSynced(): void;
   onRefused(): void;
 }
 
@@ -40,6 +42,7 @@ export class Account {
   readonly downloader: Downloader;
   readonly queries: QueryClient;
   readonly chat: Chat;
+  readonly pin: PinLock;
   readonly exams: ExamRoom;
   /** Copies of what the server holds. Signing out clears them. */
   readonly cache: LocalStore;
@@ -66,7 +69,8 @@ export class Account {
     this.session = new Session(id, { ...parts, keychain: device.keychain });
     this.api = new Api(transport, device.files, this.session);
     this.replica = new Replica(this.cache, this.store.within('outbox'), clock);
-    this.sync = new Sync(this.replica, this.api, clock);
+    this.sync = new Sync(this.replica, this.api, clock, parts.onSynced);
+    this.pin = new PinLock(this, device.keychain);
     this.downloader = new Downloader({
       userId: id,
       api: this.api,
@@ -134,6 +138,7 @@ export class Account {
   async forget({ unsentWork }: { unsentWork: 'keep' | 'erase' }): Promise<void> {
     this.stop();
     await this.session.end();
+    await this.pin.forget();
     await (unsentWork === 'keep' ? this.cache : this.store).clear();
     await this.parts.device.files.remove(this.folder);
     await this.library.release(this.id);

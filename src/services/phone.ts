@@ -9,9 +9,11 @@ import { LocalStore } from '../offline/localStore';
 import { createNetworkStore } from '../store/network';
 import { defaultPreferences, type Preferences } from '../store/preferences';
 import { inBackground } from '../utils/inBackground';
+import { takingTurns } from '../utils/takingTurns';
 import { Account } from './account';
 import { Api } from './api';
 import { createQueryClient } from './queryClient';
+import { Reader } from './reader';
 import type { ServerLink } from './serverLink';
 
 /** What an entry point hands to the app. */
@@ -38,6 +40,8 @@ export class Phone {
   /** For the routes that need no sign-in. */
   readonly api: Api;
   readonly queries: QueryClient;
+  readonly reader: Reader;
+  private readonly inTurn = takingTurns();
   private readonly store: LocalStore;
   private subscriptions: (() => void)[] = [];
 
@@ -48,6 +52,7 @@ export class Phone {
     this.store = new LocalStore(device.storage);
     this.preferences = createStore(() => defaultPreferences(device.locale));
     this.library = new Library(this.store.within('library'), device.files);
+    this.reader = new Reader(device.speech, () => this.preferences.getState().speechRate);
     this.api = new Api(this, device.files);
     this.queries = createQueryClient(this.store.within('queries'));
   }
@@ -92,13 +97,37 @@ export class Phone {
     await this.store.set({ preferences: this.preferences.getState() });
   }
 
-  async signIn({ user, ...tokens }: Tokens & { user: User }): Promise<Account> {
+  find(id: string): Account | undefined {
+    return this.roster.getState().accounts.find(account => account.id === id);
+  }
+
+  async signIn(signedIn: Tokens & { user: User }): Promise<Account> {
+    const account = await this.admit(signedIn);
+    await this.switchTo(account);
+    return account;
+  }
+
+  /** Adds someone to the phone, without handing it to them. */
+  async admit({ user, ...tokens }: Tokens & { user: User }): Promise<Account> {
     const account = await this.openAccount(user.id);
     await account.session.keep(tokens);
     await account.replica.accept({ users: [user] });
-    await this.setRoster({ accounts: [account], active: account });
-    this.wake();
+    const { accounts, active } = this.roster.getState();
+    await this.setRoster({
+      accounts: [...accounts.filter(({ id }) => id !== user.id), account],
+      active,
+    });
+    account.sync.soon();
     return account;
+  }
+
+  async switchTo(account: Account): Promise<void> {
+    const { accounts, active: before } = this.roster.getState();
+    before?.chat.line.close();
+    account.pin.close();
+    const saved = this.setRoster({ accounts, active: account });
+    this.wake();
+    await saved;
   }
 
   async signOut(account: Account): Promise<void> {
@@ -108,13 +137,41 @@ export class Phone {
     await this.forget(account, 'keep');
   }
 
+  /** Takes someone off the phone, with their family's profiles. */
   async forget(account: Account, unsentWork: 'keep' | 'erase'): Promise<void> {
-    await this.setRoster({ accounts: [], active: undefined });
-    await account.forget({ unsentWork });
+    const { accounts, active } = this.roster.getState();
+    const leaving = accounts.filter(
+      other => other === account || other.user().holderId === account.id,
+    );
+    const staying = accounts.filter(other => !leaving.includes(other));
+    const next = staying.find(other => other === active) ?? staying[0];
+    if (next !== active) next?.pin.close();
+    await this.setRoster({ accounts: staying, active: next }).finally(() =>
+      Promise.all(leaving.map(leaver => leaver.forget({ unsentWork }))),
+    );
+    if (next !== active) this.wake();
   }
 
+  /** Each account's work goes out under its own tokens, whoever is using the phone. */
   private syncAll(): void {
-    this.roster.getState().active?.sync.soon();
+    const { accounts, active } = this.roster.getState();
+    for (const account of accounts) {
+      if (account === active || account.replica.pending().length > 0) account.sync.soon();
+    }
+  }
+
+  /** Brings in the profiles that were added on another phone, or before this one was bought. */
+  private async gatherFamily(holder: Account): Promise<void> {
+    const here = this.roster
+      .getState()
+      .accounts.filter(account => account.user().holderId === holder.id);
+    if (here.length === holder.user().profileCount) return;
+    // Those that were removed or have left find out by syncing.
+    here.forEach(profile => profile.sync.soon());
+    for (const { id } of (await holder.api.call('GET /profiles', {})).items) {
+      if (!this.find(id))
+        await this.admit(await holder.api.call('POST /profiles/:id/session', { params: { id } }));
+    }
   }
 
   private async openAccount(id: string): Promise<Account> {
@@ -124,6 +181,7 @@ export class Phone {
       library: this.library,
       transport: this,
       wantsMedia: () => !this.preferences.getState().textOnly,
+      onSynced: () => inBackground(this.inTurn(() => this.gatherFamily(account))),
       onRefused: () => inBackground(this.forget(account, 'keep')),
     });
     await account.load();

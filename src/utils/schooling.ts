@@ -5,6 +5,10 @@ import { exams, gradeOfExam, type Role } from '../../contract/schooling';
 export type Schooling = Pick<User, 'role' | 'grade' | 'lmdLevel' | 'targetExam'>;
 export type ProfileDraft = Schooling & Pick<User, 'name' | 'country'>;
 
+export function blankProfile(country: string | null): ProfileDraft {
+  return { name: '', country, role: null, grade: null, lmdLevel: null, targetExam: null };
+}
+
 /** Drops the levels that don't go with the new role. */
 export function withRole({ grade, lmdLevel, targetExam }: Schooling, role: Role): Schooling {
   return {

@@ -1,7 +1,10 @@
 import { eq } from 'drizzle-orm';
+import { exams } from '../../../contract/schooling';
 import { DAY, HOUR } from '../../../contract/time';
-import { inTransaction, type Context } from '../../../server/context';
+import { fromNow, inTransaction, type Context } from '../../../server/context';
+import { examDates } from '../../../server/db/schema/learning';
 import { schools } from '../../../server/db/schema/schools';
+import { addProfile } from '../../../server/family/profiles';
 import { listModules } from '../../../server/modules/catalogue';
 import { confirmLink, requestLink } from '../../../server/schools/links';
 import { addChild, issueChildLinkCode } from '../../../server/schools/parents';
@@ -44,6 +47,27 @@ export async function seedDemo(ctx: Context, serverUrl: string): Promise<void> {
     await seedSchool(tx, people);
     await seedSlots(tx, people);
     await seedOffers(tx);
+    await addProfile(tx, people.parent.id, {
+      name: 'Salif Démo',
+      role: 'pupil',
+      grade: 5,
+      targetExam: 'CEP',
+    });
+    await addProfile(tx, people.parent.id, {
+      name: 'Fanta Démo',
+      role: 'pupil',
+      grade: 12,
+      targetExam: 'BAC',
+    });
+    await tx.db.insert(examDates).values(
+      exams.map((exam, index) => ({
+        exam,
+        country: 'BF',
+        date: fromNow(tx, (140 + 7 * index) * DAY)
+          .toISOString()
+          .slice(0, 10),
+      })),
+    );
   });
   const platform = await DemoSchoolPlatform.connect(ctx, serverUrl);
   await platform.sendSampleRecords(DEMO_STUDENT_NUMBER, demoUsers.pupil.name);

@@ -5,9 +5,11 @@ import type { Question } from '../../../contract/api/modules';
 import { isRight } from '../../../contract/rules/grading';
 import Button from '../Button';
 import Callout from '../Callout';
+import Listen from '../Listen';
 import MistakeButton from '../MistakeButton';
 import QuestionView from '../QuestionView';
 import RichText from '../RichText';
+import { useContentLanguage } from '../RichText/material';
 import Stack from '../Stack';
 
 const verdicts = {
@@ -26,6 +28,7 @@ export default function Correction({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useContentLanguage();
   const { lessonId } = question;
   const verdict = isRight(choices, question.correct)
     ? 'right'
@@ -37,6 +40,16 @@ export default function Correction({
       <QuestionView question={question} choices={choices} />
       <Callout {...verdicts[verdict]} title={t(`learning.quiz.verdict.${verdict}`)}>
         <RichText>{question.explanation}</RichText>
+        <Listen
+          parts={[
+            question.prompt,
+            ...question.correct.map(
+              option =>
+                `${t('learning.quiz.option.success', { lng: language })} : ${question.options[option]}`,
+            ),
+            question.explanation,
+          ]}
+        />
       </Callout>
       {lessonId && (
         <Button

@@ -4,6 +4,7 @@ import type { Flashcard } from '../../../contract/api/ai';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Button from '../Button';
 import Card from '../Card';
+import Listen from '../Listen';
 import Pill from '../Pill';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -25,6 +26,7 @@ export default function FlashcardView({
           {card.front}
         </Text>
       </Card>
+      <Listen parts={[turned ? card.back : card.front]} />
       {turned ? (
         <>
           <Card>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../../contract/api/modules';
+import Listen from '../Listen';
 import OptionCard from '../OptionCard';
 import RichText from '../RichText';
 import { useSpoken } from '../RichText/material';
@@ -34,6 +35,14 @@ export default function QuestionView({ question, choices, onChange }: Props): Re
 
   return (
     <Stack>
+      {onChange && (
+        <Listen
+          parts={[
+            question.prompt,
+            ...question.options.map((option, index) => `${index + 1} : ${option}`),
+          ]}
+        />
+      )}
       <RichText>{question.prompt}</RichText>
       {onChange && (
         <Text variant="caption" color="muted">

@@ -4,12 +4,16 @@ import ai from './ai.json';
 import chat from './chat.json';
 import common from './common.json';
 import exam from './exam.json';
+import family from './family.json';
 import files from './files.json';
 import guidance from './guidance.json';
+import help from './help.json';
 import home from './home.json';
 import learning from './learning.json';
+import legal from './legal.json';
 import me from './me.json';
 import money from './money.json';
+import revision from './revision.json';
 import school from './school.json';
 
 export default {
@@ -19,11 +23,15 @@ export default {
   common,
   errors,
   exam,
+  family,
   files,
   guidance,
+  help,
   home,
   learning,
+  legal,
   me,
   money,
+  revision,
   school,
 };

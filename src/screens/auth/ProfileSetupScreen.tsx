@@ -6,8 +6,8 @@ import Chips from '../../components/Chips';
 import IconButton from '../../components/IconButton';
 import ComfortFields from '../../components/ProfileFields/ComfortFields';
 import LevelFields from '../../components/ProfileFields/LevelFields';
-import NameField, { isName } from '../../components/ProfileFields/NameField';
-import RoleField from '../../components/ProfileFields/RoleField';
+import { isName } from '../../components/ProfileFields/NameField';
+import PersonFields from '../../components/ProfileFields/PersonFields';
 import ProgressBar from '../../components/ProgressBar';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -16,7 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCountryOptions } from '../../hooks/useOptions';
 import { usePhone } from '../../hooks/usePhone';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasLevel, withRole } from '../../utils/schooling';
+import { blankProfile, hasLevel } from '../../utils/schooling';
 
 const STEPS = 3;
 
@@ -34,16 +34,7 @@ export default function ProfileSetupScreen({
   const likelyCountry =
     findCountry(user.country ?? phone.device.locale.region)?.code ??
     (user.country && OTHER_COUNTRY);
-  const [draft, setDraft] = useState(
-    route.params?.draft ?? {
-      name: '',
-      country: likelyCountry,
-      role: null,
-      grade: null,
-      lmdLevel: null,
-      targetExam: null,
-    },
-  );
+  const [draft, setDraft] = useState(route.params?.draft ?? blankProfile(likelyCountry));
 
   const signOut = useAction(() => phone.signOut(account));
   const proceed = useAction(async () => {
@@ -74,17 +65,7 @@ export default function ProfileSetupScreen({
         fraction={step / STEPS}
         label={t('account.setup.step', { step, steps: STEPS })}
       />
-      {step === 1 && (
-        <>
-          <NameField value={draft.name} onChange={name => setDraft({ ...draft, name })} />
-          <Section title={t('account.role')}>
-            <RoleField
-              value={draft.role}
-              onChange={role => setDraft({ ...draft, ...withRole(draft, role) })}
-            />
-          </Section>
-        </>
-      )}
+      {step === 1 && <PersonFields value={draft} onChange={setDraft} />}
       {step === 2 && (
         <>
           <Section title={t('account.country')} hint={t('account.setup.countryHint')}>

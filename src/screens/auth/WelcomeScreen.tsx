@@ -101,6 +101,16 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
           )}
         </Stack>
       </Stack>
+      <Stack row wrap gap="none" justify="center" style={{ marginTop: 'auto' }}>
+        {(['terms', 'privacy'] as const).map(page => (
+          <Button
+            key={page}
+            look="plain"
+            label={t(`legal.${page}.title`)}
+            onPress={() => navigation.navigate('Legal', { page })}
+          />
+        ))}
+      </Stack>
       {adjusting && (
         <Sheet title={t('account.comfort')} onClose={() => setAdjusting(false)}>
           <ComfortFields />

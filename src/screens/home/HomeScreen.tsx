@@ -5,13 +5,15 @@ import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
-import { useAccount, useUser } from '../../hooks/useAccount';
+import { useAccount, useRecords, useUser } from '../../hooks/useAccount';
+import { useStudiedModuleIds } from '../../hooks/useProgress';
 import { useTheme } from '../../theme';
 import CatalogueEntry from './CatalogueEntry';
 import ContinueLearning from './ContinueLearning';
 import OpenPapers from './OpenPapers';
 import OutboxNotice from './OutboxNotice';
 import ProfileSelector from './ProfileSelector';
+import RevisionCard from './RevisionCard';
 import UpcomingExams from './UpcomingExams';
 
 export default function HomeScreen(): ReactNode {
@@ -19,6 +21,7 @@ export default function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const { role, creditBalance } = useUser();
+  const hasBegun = useStudiedModuleIds().length + Object.keys(useRecords('studioSets')).length > 0;
   const { stacked } = useTheme();
   const balance = (
     <Chip
@@ -49,6 +52,7 @@ export default function HomeScreen(): ReactNode {
       )}
       <OpenPapers />
       <OutboxNotice />
+      {hasBegun && <RevisionCard />}
       <ContinueLearning />
       <UpcomingExams />
       <CatalogueEntry />

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstName } from '../../../contract/rules/text';
 import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import LevelFields from '../../components/ProfileFields/LevelFields';
+import ProfileList from '../../components/ProfileList';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
@@ -17,6 +20,7 @@ import { radius, space, themedStyles } from '../../theme';
 export default function ProfileSelector(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const account = useAccount();
   const user = useUser();
   const levelName = useLevelName();
@@ -41,6 +45,19 @@ export default function ProfileSelector(): ReactNode {
       </Touchable>
       {open && (
         <Sheet title={t('home.selector')} onClose={() => setOpen(false)}>
+          <ProfileList onChosen={() => setOpen(false)} />
+          {!user.holderId && (
+            <Button
+              small
+              look="outline"
+              icon="users"
+              label={t('family.title')}
+              onPress={() => {
+                setOpen(false);
+                navigation.navigate('Family');
+              }}
+            />
+          )}
           <LevelFields
             value={user}
             country={user.country}

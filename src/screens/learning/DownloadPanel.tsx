@@ -14,7 +14,7 @@ import { useDownload, useDownloadProgress } from '../../hooks/useDownloads';
 import { usePreferences } from '../../hooks/usePhone';
 import { failureText } from '../../i18n';
 import { details, formatBytes } from '../../i18n/format';
-import { isComplete } from '../../offline/library';
+import { downloadBytes, isComplete } from '../../offline/library';
 
 export default function DownloadPanel({
   moduleId,
@@ -74,7 +74,7 @@ export default function DownloadPanel({
           icon="download"
           label={details(
             t(`learning.download.${step}`),
-            step !== 'resume' && latest && formatBytes(latest.sizeBytes),
+            step !== 'resume' && latest && formatBytes(downloadBytes(latest, textOnly)),
           )}
           onPress={fetch.mutate}
         />

@@ -18,13 +18,17 @@ const boxLooks = {
   summary: { tone: 'success', icon: 'bookmarkCheck' },
 } as const;
 
+export function boxTitle(
+  { kind, title }: Required<LessonBlock>['box'],
+  language: Language,
+): string {
+  return details(i18n.t(`learning.boxes.${kind}`, { lng: language }), title);
+}
+
 function Block({ box, markdown, language }: LessonBlock & { language: Language }): ReactNode {
   const text = <RichText>{markdown}</RichText>;
   return box ? (
-    <Callout
-      {...boxLooks[box.kind]}
-      title={details(i18n.t(`learning.boxes.${box.kind}`, { lng: language }), box.title)}
-    >
+    <Callout {...boxLooks[box.kind]} title={boxTitle(box, language)}>
       {text}
     </Callout>
   ) : (

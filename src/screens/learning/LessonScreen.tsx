@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { splitLesson } from '../../../contract/rules/markup';
 import { quizIdOf } from '../../../contract/rules/outline';
 import Button from '../../components/Button';
+import Listen from '../../components/Listen';
 import Loaded from '../../components/Loaded';
 import { MaterialContext } from '../../components/RichText/material';
 import Screen from '../../components/Screen';
@@ -11,7 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { completeLesson } from '../../services/learning';
 import { showToast } from '../../store/toast';
-import LessonBody from './LessonBody';
+import LessonBody, { boxTitle } from './LessonBody';
 
 export default function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactNode {
   const { t } = useTranslation();
@@ -58,6 +60,16 @@ export default function LessonScreen({ route, navigation }: ScreenProps<'Lesson'
           )
         }
       >
+        <Listen
+          docked
+          parts={[
+            lesson.title,
+            ...splitLesson(lesson.bodyMarkdown).flatMap(({ box, markdown }) => [
+              box ? boxTitle(box, material.module.language) : '',
+              markdown,
+            ]),
+          ]}
+        />
         <LessonBody lesson={lesson} language={material.module.language} />
       </Screen>
     </MaterialContext>

@@ -10,22 +10,37 @@ import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import SwitchRow from '../../components/SwitchRow';
 import { useAccount } from '../../hooks/useAccount';
+import { showFailure } from '../../hooks/useAction';
 import { useDownloads } from '../../hooks/useDownloads';
+import { usePhone, usePreferences } from '../../hooks/usePhone';
 import { details, formatBytes } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { isComplete, storedBytes } from '../../offline/library';
 import { subjectLooks } from '../../theme/subjects';
+import ClassDownload from './ClassDownload';
 
 export default function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): ReactNode {
   const { t } = useTranslation();
   const { library, downloader } = useAccount();
+  const phone = usePhone();
+  const { textOnly } = usePreferences();
   const downloads = useDownloads();
   const progress = useStore(downloader.progress);
   const [removing, setRemoving] = useState<Module>();
 
   return (
     <Screen title={t('me.downloads.title')}>
+      <ClassDownload />
+      <Rows>
+        <SwitchRow
+          title={t('me.downloads.textAlone')}
+          detail={t('me.downloads.textOnlyHint')}
+          on={textOnly}
+          onChange={on => void phone.setPreferences({ textOnly: on }).catch(showFailure)}
+        />
+      </Rows>
       {downloads.length === 0 ? (
         <EmptyState
           icon="download"

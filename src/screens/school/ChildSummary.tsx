@@ -4,9 +4,10 @@ import type { LinkedChild } from '../../../contract/api/school';
 import Card from '../../components/Card';
 import Figures from '../../components/Figures';
 import Icon from '../../components/Icon';
+import Listen from '../../components/Listen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { details } from '../../i18n/format';
+import { details, formatNumber } from '../../i18n/format';
 import Portrait from './Portrait';
 import { formatMark, standing } from './terms';
 
@@ -29,33 +30,46 @@ export default function ChildSummary({
   const latest = standing(records.reportCards);
   const trend = latest?.trend ?? 'first';
   const { absent } = records.attendance;
+  const average =
+    latest &&
+    t('family.summary.average', {
+      average: formatNumber(latest.average),
+      scale: latest.scale,
+      trend: t(`school.children.trend.${trend}`),
+    });
   return (
-    <Card onPress={onPress}>
-      <Stack row>
-        <Portrait name={name} photoKey={records.card?.photoKey} size={64} keep={false} />
-        <Stack grow gap="none">
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption" color="muted">
-            {details(records.card?.className, schoolName)}
-          </Text>
+    <Stack gap="sm">
+      <Card onPress={onPress}>
+        <Stack row>
+          <Portrait name={name} photoKey={records.card?.photoKey} size={64} keep={false} />
+          <Stack grow gap="none">
+            <Text variant="heading">{name}</Text>
+            <Text variant="caption" color="muted">
+              {details(records.card?.className, schoolName)}
+            </Text>
+          </Stack>
+          {onPress && <Icon name="chevronRight" color="muted" />}
         </Stack>
-        {onPress && <Icon name="chevronRight" color="muted" />}
-      </Stack>
-      <Figures
-        figures={[
-          {
-            ...trendLooks[trend],
-            value: formatMark(latest?.average ?? null, latest?.scale ?? 20),
-            label: t(`school.children.trend.${trend}`),
-          },
-          {
-            icon: absent ? 'calendarX' : 'calendarCheck',
-            tone: absent ? 'warning' : 'success',
-            value: absent,
-            label: t('school.attendance.absent', { count: absent }),
-          },
-        ]}
+        <Figures
+          figures={[
+            {
+              ...trendLooks[trend],
+              value: formatMark(latest?.average ?? null, latest?.scale ?? 20),
+              label: t(`school.children.trend.${trend}`),
+            },
+            {
+              icon: absent ? 'calendarX' : 'calendarCheck',
+              tone: absent ? 'warning' : 'success',
+              value: absent,
+              label: t('school.attendance.absent', { count: absent }),
+            },
+          ]}
+        />
+      </Card>
+      <Listen
+        always
+        parts={[name, average ?? '', t('family.summary.absences', { count: absent })]}
       />
-    </Card>
+    </Stack>
   );
 }

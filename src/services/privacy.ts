@@ -1,0 +1,15 @@
+import type { Device } from '../device';
+import { Account } from './account';
+import { Phone } from './phone';
+
+export async function deleteAccount(phone: Phone, account: Account): Promise<void> {
+  await account.api.call('DELETE /me', {});
+  await phone.forget(account, 'erase');
+}
+
+export async function shareExport({ files, share }: Device, account: Account): Promise<void> {
+  const name = 'lonsira.zip';
+  const path = `${account.passingFolder}/${name}`;
+  await account.api.download('/me/export', path);
+  await share.file({ name, uri: await files.uri(path), mime: 'application/zip' });
+}
