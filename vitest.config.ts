@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 const shared = {
+  // Files share a worker's imports. Each still has its own server and database.
+  isolate: false,
   testTimeout: 60_000,
   hookTimeout: 120_000,
   setupFiles: 'test/support/seed.ts',

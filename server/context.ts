@@ -1,5 +1,6 @@
 import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
+import type { Histogram } from 'prom-client';
 import { Failure, type ErrorCode } from '../contract/errors';
 import { transact, type Database } from './db/connect';
 import type { Gateways } from './gateways';
@@ -13,6 +14,7 @@ export interface Context extends Database {
   gateways: Gateways;
   live: Live;
   log: Logger;
+  latency: Histogram<'route' | 'status'>;
   /** Inside a transaction: what to do once it has committed. */
   onCommit?: (() => void)[];
   /** Holds only what can never change, so processes can't disagree. */

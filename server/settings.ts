@@ -21,6 +21,8 @@ const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65535).default(3000),
   TRUSTED_PROXIES: count.default(0),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: count.max(65535).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),

@@ -10,6 +10,7 @@ import type { Context } from './context';
 import type { Database } from './db/connect';
 import type { HttpEnv } from './http/request';
 import { openLive } from './live';
+import { createLatency } from './metrics';
 
 export interface ServerParts extends Pick<Context, 'settings' | 'gateways' | 'now' | 'log'> {
   database: Database;
@@ -36,6 +37,7 @@ export async function startServer({
     live,
     db: database.db,
     pool: database.pool,
+    latency: createLatency(),
     unchanging: new LRUCache({ max: 2000 }),
   };
   // A new connection costs seconds on 2G, so idle ones are kept for longer than proxies keep theirs.

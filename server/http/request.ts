@@ -3,6 +3,7 @@ import type { Context as HonoContext, MiddlewareHandler } from 'hono';
 import { routePath } from 'hono/route';
 import { randomUUID } from 'node:crypto';
 import { REQUEST_ID_HEADER } from '../../contract/errors';
+import { SECOND } from '../../contract/time';
 import type { Context } from '../context';
 
 export interface HttpEnv {
@@ -19,11 +20,10 @@ export function logRequests(ctx: Context): MiddlewareHandler<HttpEnv> {
     http.set('requestId', requestId);
     http.header(REQUEST_ID_HEADER, requestId);
     await next();
-    const ms = Math.round(performance.now() - startedAt);
-    ctx.log.info(
-      { requestId, status: http.res.status, ms },
-      `${http.req.method} ${routePath(http)}`,
-    );
+    const ms = performance.now() - startedAt;
+    const [route, status] = [`${http.req.method} ${routePath(http)}`, http.res.status];
+    ctx.latency.observe({ route, status }, ms / SECOND);
+    ctx.log.info({ requestId, status, ms: Math.round(ms) }, route);
   };
 }
 
