@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DebitRequest } from '../../contract/api/credits';
 import { Failure } from '../../contract/errors';
@@ -99,12 +99,13 @@ async function endGeneration(
   { id, userId, requestId, cost, freeCounter }: GenerationRow,
   status: 'done' | 'failed',
   refund: boolean,
+  onlyIf?: SQL,
 ): Promise<boolean> {
   await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
   const [ended] = await tx.db
     .update(generations)
     .set({ status })
-    .where(and(eq(generations.id, id), isRunning))
+    .where(and(eq(generations.id, id), isRunning, onlyIf))
     .returning();
   if (ended && refund) {
     await moveCredits(tx, { userId, requestId, delta: cost, reason: 'refund' });
@@ -165,11 +166,10 @@ export async function fulfil(
 }
 
 export async function refundOverdue(ctx: Context): Promise<void> {
-  const overdue = await ctx.db
-    .select()
-    .from(generations)
-    .where(and(isRunning, lte(generations.deadline, ctx.now())));
+  const isLate = lte(generations.deadline, ctx.now());
+  const overdue = await ctx.db.select().from(generations).where(and(isRunning, isLate));
+  // A deadline may be renewed while earlier ones in the list are being refunded.
   await tryEach(overdue, generation =>
-    inTransaction(ctx, tx => endGeneration(tx, generation, 'failed', true)),
+    inTransaction(ctx, tx => endGeneration(tx, generation, 'failed', true, isLate)),
   );
 }

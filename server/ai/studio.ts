@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { gunzipSync } from 'node:zlib';
 import type { StudioOrder } from '../../contract/api/ai';
 import type { DebitRequest } from '../../contract/api/credits';
-import type { Pack } from '../../contract/api/modules';
+import type { Pack, Question } from '../../contract/api/modules';
 import { Failure } from '../../contract/errors';
 import { moduleIdOf } from '../../contract/rules/outline';
 import type { Language } from '../../contract/schooling';
@@ -46,6 +46,22 @@ async function briefFor(ctx: Context, user: UserRow, order: StudioOrder): Promis
   return { kind, language: module.language, title, subject: title, lessonText: bodyMarkdown };
 }
 
+/** Questions are drawn as Markdown, where "> 5" would lose its sign. A blank, ___, stays one. */
+function literally(text: string): string {
+  return text
+    .replace(/[\\`*~]|\[(?=.*][(:])|(?<!_)__?(?!_)/g, marks => marks.replace(/./g, '\\$&'))
+    .replace(/(?<=^ *)(?:>|[-+#](?=[-#]*(?: |$)))|(?<=^ *\d+)[.)](?= |$)/gm, '\\$&');
+}
+
+function asWritten({ prompt, options, explanation, ...question }: Question): Question {
+  return {
+    ...question,
+    prompt: literally(prompt),
+    options: options.map(literally),
+    explanation: literally(explanation),
+  };
+}
+
 /** Settles the price. A refusal is thrown from here, before anything is streamed. */
 export async function acceptOrder(
   ctx: Context,
@@ -65,7 +81,8 @@ export async function acceptOrder(
         store: async tx =>
           tx.db.insert(studioSets).values({
             ...brief,
-            ...items,
+            cards: items.cards,
+            questions: items.questions.map(asWritten),
             id,
             userId,
             seq: await nextSeq(tx, userId),

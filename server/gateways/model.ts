@@ -1,5 +1,6 @@
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { z } from 'zod';
+import { refusal } from './http';
 
 export interface ChatTurn {
   role: 'system' | 'user' | 'assistant';
@@ -28,6 +29,9 @@ const chunk = z.object({
   ),
 });
 
+// Some servers give up with a finish reason rather than an error.
+const abandoned = new Set(['abort', 'error', 'content_filter']);
+
 /** Any server with the chat-completions protocol, such as llama.cpp's. */
 export function chatCompletions(
   url: string,
@@ -39,6 +43,8 @@ export function chatCompletions(
       const reply = await fetch(endpoint, {
         method: 'POST',
         signal,
+        // A redirect would carry a child's question to another host.
+        redirect: 'manual',
         headers: {
           'content-type': 'application/json',
           ...(key && { authorization: `Bearer ${key}` }),
@@ -53,15 +59,18 @@ export function chatCompletions(
           chat_template_kwargs: { enable_thinking: false },
         }),
       });
-      if (!reply.ok || !reply.body) throw new Error(`The model server answered ${reply.status}`);
+      if (!reply.ok || !reply.body) throw refusal('The model server', reply.status);
 
       let finished = false;
       for await (const { data } of reply.body
         .pipeThrough(new TextDecoderStream())
         .pipeThrough(new EventSourceParserStream())) {
-        if (data === '[DONE]') continue;
+        if (data === '[DONE]') break;
         // An error in mid-stream comes as an event with no choices.
-        const [choice] = chunk.parse(JSON.parse(data)).choices;
+        const choices = chunk.safeParse(JSON.parse(data)).data?.choices;
+        const choice = choices?.[0];
+        if (!choices || abandoned.has(choice?.finish_reason ?? ''))
+          throw new Error('The model server failed in mid-answer');
         finished ||= !!choice?.finish_reason;
         if (choice?.delta?.content) yield choice.delta.content;
       }

@@ -16,7 +16,7 @@ export function streamReply<Reply extends z.ZodType>(
   work: (speak: (text: string) => void) => Promise<z.input<Reply>>,
 ): Response {
   http.header('x-accel-buffering', 'no');
-  return streamSSE(http, async stream => {
+  const response = streamSSE(http, async stream => {
     const send = (event: string, data: unknown): Promise<void> =>
       stream.writeSSE({ event, data: JSON.stringify(data) });
     const heartbeat = setInterval(() => void stream.write(':\n\n'), HEARTBEAT);
@@ -26,4 +26,10 @@ export function streamReply<Reply extends z.ZodType>(
     clearInterval(heartbeat);
     await send(ending[0], ending[1]);
   });
+  // Hono imposes both. A proxy that asked to close would then reuse a dead connection.
+  for (const name of ['connection', 'transfer-encoding']) {
+    http.header(name, undefined);
+    response.headers.delete(name);
+  }
+  return response;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Reply } from '../../contract/api';
 import type { Exchange } from '../../contract/api/ai';
@@ -6,7 +7,7 @@ import { askCoach } from '../services/ai';
 import { narrow, type Loading } from './queries/loading';
 import { useApiList, useApiQuery } from './queries/useApiQuery';
 import { useAccount } from './useAccount';
-import { useAction, type Action } from './useAction';
+import { showFailure, useAction, type Action } from './useAction';
 import { useAnnouncement } from './useAnnouncement';
 import { useDraft } from './useDraft';
 
@@ -26,45 +27,69 @@ interface Coach {
   dropQuote(): void;
 }
 
+function newPrice(error: unknown): number | undefined {
+  return hasCode(error, 'price_changed') ? Number(error.details?.cost) : undefined;
+}
+
 export function useCoach(): Coach {
   const account = useAccount();
+  const navigation = useNavigation();
   const history = useApiList('GET /coach/history', { query: {} }, { keep: true, staleTime: 0 });
   const allowance = useApiQuery('GET /coach/allowance', {}, { staleTime: 0 }).data;
-  const [draft, setDraft] = useDraft('coach');
+  // A sent question stays saved until it is answered, while the next one can already be typed.
+  const [sent, setSent] = useDraft('coach-sent');
+  const [typed, setTyped] = useDraft('coach');
   const [answered, setAnswered] = useState<Exchange[]>([]);
   const [writing, setWriting] = useState<Turn>();
   const [quote, setQuote] = useState<Coach['quote']>();
   useAnnouncement(answered.at(-1)?.answer);
+  const draft = writing ? typed : [sent, typed].filter(Boolean).join('\n');
 
   // Every question is first offered as free, so that a call for help never meets a price.
   const ask = useAction(async (question: string, expectedCost: number) => {
     const show = (answer: string): void => setWriting({ id: 'writing', question, answer });
+    const isDraft = question === draft.trim();
+    if (isDraft) {
+      setSent(question);
+      setTyped('');
+    }
     show('');
     try {
-      const exchanged = await askCoach(account, question, expectedCost, show);
+      const exchanged = await askCoach(account, question, expectedCost, show).catch(
+        (error: unknown) => {
+          // Midnight has passed since the price was shown.
+          if (newPrice(error) === 0) return askCoach(account, question, 0, show);
+          throw error;
+        },
+      );
       setAnswered(earlier => [...earlier, exchanged]);
-      if (question === draft.trim()) setDraft('');
+      if (isDraft || question === sent) setSent('');
     } catch (error) {
-      if (hasCode(error, 'price_changed'))
-        return setQuote({ question, cost: Number(error.details?.cost) });
+      const cost = newPrice(error);
+      if (cost) return setQuote({ question, cost });
       account.sync.soon();
+      if (!navigation.isFocused()) showFailure(error);
       throw error;
     } finally {
       setWriting(undefined);
     }
   }, 'inline');
 
+  const recent = writing ? [...answered, writing] : answered;
+  // A new answer shows even when the history hasn't loaded.
+  const known = history.data ?? (recent.length > 0 ? [] : undefined);
   return {
-    turns: narrow(history, past => [
-      ...[...past].reverse(),
-      ...answered.filter(({ id }) => !past.some(known => known.id === id)),
-      ...(writing ? [writing] : []),
+    turns: narrow({ ...history, data: known }, past => [
+      ...past.filter(({ id }) => !recent.some(turn => turn.id === id)).reverse(),
+      ...recent,
     ]),
     loadOlder: () => void (history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })),
-    // The question stays saved as the draft until it is answered.
-    draft: writing ? '' : draft,
-    setDraft: typed => writing || setDraft(typed),
+    setDraft(text) {
+      setTyped(text);
+      if (sent && !writing) setSent('');
+    },
     dropQuote: () => setQuote(undefined),
+    draft,
     allowance,
     ask,
     quote,

@@ -1,7 +1,7 @@
 import { createParser } from 'eventsource-parser';
 import type { Input, Reply, RouteName } from '../../contract/api';
 import { Failure, type ErrorReply } from '../../contract/errors';
-import { Api } from './api';
+import type { Api } from './api';
 import { bodyOf, failureIn } from './transport';
 
 /** Calls a streamed route. React Native's `fetch` can't stream, so it reads the text as it grows. */

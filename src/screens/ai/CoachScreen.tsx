@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nextCrossroads } from '../../../contract/rules/interests';
@@ -14,6 +15,7 @@ import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useAccount, useUser } from '../../hooks/useAccount';
 import { useCoach } from '../../hooks/useCoach';
+import { useOnline } from '../../hooks/usePhone';
 import type { ScreenProps } from '../../navigation/routes';
 import CoachTurn from './CoachTurn';
 
@@ -39,6 +41,8 @@ export default function CoachScreen({ navigation }: ScreenProps<'Coach'>): React
   const { api } = useAccount();
   const { turns, allowance, loadOlder, draft, setDraft, ask, quote, dropQuote } = useCoach();
   const [reportedId, setReportedId] = useState<string>();
+  const focused = useIsFocused();
+  const online = useOnline();
 
   return (
     <Screen
@@ -59,8 +63,8 @@ export default function CoachScreen({ navigation }: ScreenProps<'Coach'>): React
         welcome={<Starters onAsk={question => ask.run(question, 0)} />}
         composer={
           <>
-            <Notice tone="danger" message={ask.problem} />
-            {allowance && !ask.problem && (
+            {online && <Notice tone="danger" message={ask.problem} />}
+            {online && allowance && !ask.problem && (
               <Text variant="tag" color="muted" centered>
                 {allowance.available
                   ? t('ai.coach.freeLeft', { count: allowance.freeLeft })
@@ -79,7 +83,7 @@ export default function CoachScreen({ navigation }: ScreenProps<'Coach'>): React
       >
         {turn => <CoachTurn turn={turn} onReport={() => setReportedId(turn.id)} />}
       </ChatView>
-      {quote && (
+      {quote && focused && (
         <CostSheet
           item={t('ai.coach.beyondCap')}
           cost={quote.cost}

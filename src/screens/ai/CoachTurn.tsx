@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import Bubble from '../../components/ChatView/Bubble';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Stack from '../../components/Stack';
 import type { Turn } from '../../hooks/useCoach';
 import { details } from '../../i18n/format';
+import SupportButton from './SupportButton';
 
 export default function CoachTurn({
   turn: { question, answer, outcome, sources = [] },
@@ -28,14 +28,7 @@ export default function CoachTurn({
         status={outcome === 'answered' ? t('ai.label') : undefined}
         onOptions={outcome && onReport}
       >
-        {outcome === 'help' && (
-          <Button
-            small
-            icon="headset"
-            label={t('chat.support')}
-            onPress={() => navigation.navigate('Thread')}
-          />
-        )}
+        {outcome === 'help' && <SupportButton />}
       </Bubble>
       {sources.length > 0 && (
         <Rows>

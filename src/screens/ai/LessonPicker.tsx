@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Outline } from '../../../contract/api/modules';
+import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
@@ -19,12 +21,22 @@ export default function LessonPicker({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const downloads = useDownloads().filter(({ lessons }) => lessons.length > 0);
   const [opened, setOpened] = useState<Download>();
+
+  function openCatalogue(): void {
+    onClose();
+    navigation.navigate('Catalogue');
+  }
+
   return (
     <Sheet title={opened?.module.title ?? t('ai.studio.pickLesson')} onClose={onClose}>
       {downloads.length === 0 ? (
-        <Notice message={t('ai.studio.noLessons')} />
+        <>
+          <Notice message={t('ai.studio.noLessons')} />
+          <Button label={t('home.catalogue.open')} onPress={openCatalogue} />
+        </>
       ) : (
         <Rows>
           {opened
