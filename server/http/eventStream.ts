@@ -1,5 +1,5 @@
 import { streamSSE } from 'hono/streaming';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { SECOND } from '../../contract/time';
 import type { Context } from '../context';
 import { asFailure, errorReply } from './errors';
