@@ -13,12 +13,13 @@ const settings = devSettings(process.env);
 const log = createLog(settings.LOG_LEVEL);
 const now = () => new Date();
 const standIns = new StandIns();
+const { files, payouts = standIns.operator, model = standIns.model } = realGateways(settings, now);
 const { port } = await serveUntilStopped({
   settings,
   log,
   now,
   database: await openDatabase(settings.DATABASE_URL, log),
-  gateways: { ...standIns.gateways, files: realGateways(settings, now).files },
+  gateways: { ...standIns.gateways, files, payouts, model },
   createApp: ctx => createDevApp(ctx, standIns),
 });
 process.send({ port });
