@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 import { typedCode, typedContact, user } from './accounts';
-import { bytes, byUuid, instant, nothing, page } from './fields';
+import { bytes, byUuid, instant, nothing, page, uuid } from './fields';
 import type { Routes } from './route';
 
 const signIn = z.object({
@@ -9,6 +10,8 @@ const signIn = z.object({
   seenAt: instant,
   current: z.boolean(),
 });
+
+const userIds = z.object({ ids: z.array(uuid).max(limits.pageSize) });
 
 export const privacyRoutes = {
   'PUT /me/contact': {
@@ -24,4 +27,10 @@ export const privacyRoutes = {
     reply: bytes,
   },
   'DELETE /me': { summary: 'Delete my account and its family profiles', reply: nothing },
+  'POST /auth/deleted': {
+    summary: 'Say which of a phone’s former users are deleted, so that it erases their work',
+    access: 'public',
+    body: userIds,
+    reply: userIds,
+  },
 } satisfies Routes;

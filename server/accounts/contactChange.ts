@@ -12,7 +12,10 @@ export async function attachContact(
   contact: Contact,
 ): Promise<UserRow> {
   await markContactUsed(tx, userId, contact);
-  return updateUser(tx, userId, { [contact.kind]: contact.address, formerPhone: null }).catch(
-    onDuplicate('contact_taken'),
-  );
+  return updateUser(tx, userId, {
+    [contact.kind]: contact.address,
+    formerPhone: null,
+    // Or a long-idle profile would find its new number dormant.
+    activeAt: tx.now(),
+  }).catch(onDuplicate('contact_taken'));
 }

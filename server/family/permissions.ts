@@ -13,7 +13,7 @@ export function requireHolder(caller: SignedIn): void {
   requirePin(caller);
 }
 
-export function requireNoPause(ctx: Context, { user }: SignedIn): void {
+export function requireNoPause(ctx: Context, { user }: Pick<SignedIn, 'user'>): void {
   const hours = Math.ceil(((user.pausedUntil?.getTime() ?? 0) - ctx.now().getTime()) / HOUR);
   if (hours > 0) throw new Failure('account_paused', { hours });
 }

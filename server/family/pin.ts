@@ -5,7 +5,7 @@ import { DAY, HOUR } from '../../contract/time';
 import { withCode } from '../accounts/codes';
 import { parseContact, type Contact } from '../accounts/contact';
 import type { SignedIn } from '../accounts/sessions';
-import { readUser, updateUser } from '../accounts/users';
+import { lockUser, readUser, updateUser } from '../accounts/users';
 import { fromNow, type Context } from '../context';
 import { countUse, uncountUse } from '../counters';
 import { sessions, type SessionRow, type UserRow } from '../db/schema/accounts';
@@ -36,15 +36,21 @@ export async function setPin(tx: Context, caller: SignedIn, pin: string | null):
   );
 }
 
+export async function provePin(ctx: Context, user: UserRow, pin: string): Promise<void> {
+  if (!user.pinId) return;
+  // By PIN, so that a new one doesn't inherit the misses on a forgotten one.
+  const key = `pin:${user.pinId}`;
+  if ((await countUse(ctx, key, DAY)) > limits.wrongPinsPerDay) throw new Failure('too_many_pins');
+  if (user.pinHash !== pinHash(ctx, user.id, pin)) throw new Failure('pin_wrong');
+  await uncountUse(ctx, key);
+}
+
 export async function checkPin(
   ctx: Context,
   { user, session }: SignedIn,
   pin: string,
 ): Promise<UserRow> {
-  const key = `pin:${user.id}`;
-  if ((await countUse(ctx, key, DAY)) > limits.wrongPinsPerDay) throw new Failure('too_many_pins');
-  if (user.pinHash && user.pinHash !== pinHash(ctx, user.id, pin)) throw new Failure('pin_wrong');
-  await uncountUse(ctx, key);
+  await provePin(ctx, user, pin);
   return markProven(ctx, session, user);
 }
 
@@ -53,10 +59,14 @@ export async function holderContact(ctx: Context, user: UserRow): Promise<Contac
   return parseContact({ identifier: phone ?? email ?? '' });
 }
 
-export async function resetPin(ctx: Context, user: UserRow, code: string): Promise<UserRow> {
+export function dropForgottenPin(ctx: Context, user: UserRow): Promise<UserRow> {
   const pause = user.pinId && !user.holderId && { pausedUntil: fromNow(ctx, PAUSE_AFTER_RESET) };
+  return updateUser(ctx, user.id, { pinHash: null, pinId: null, ...pause });
+}
+
+export async function resetPin(ctx: Context, user: UserRow, code: string): Promise<UserRow> {
   const { address } = await holderContact(ctx, user);
-  return withCode(ctx, address, code, tx =>
-    updateUser(tx, user.id, { pinHash: null, pinId: null, ...pause }),
+  return withCode(ctx, address, code, async tx =>
+    dropForgottenPin(tx, await lockUser(tx, user.id)),
   );
 }

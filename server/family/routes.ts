@@ -30,6 +30,7 @@ export const familyHandlers: Handlers<typeof familyRoutes> = {
 
   async 'DELETE /profiles/:id'(ctx, call) {
     requireHolder(call);
+    requireNoPause(ctx, call);
     await inTransaction(ctx, async tx => {
       await lockUser(tx, call.user.id);
       await requestDeletion(tx, await ownProfile(tx, call, call.params.id));

@@ -11,7 +11,7 @@ import { sessions } from '../db/schema/accounts';
 import { requireNoPause, requirePin } from '../family/permissions';
 import { leaveFamily } from '../family/profiles';
 import type { Handlers } from '../http/handlers';
-import { requestDeletion } from './deletion';
+import { deletedAmong, requestDeletion } from './deletion';
 import { exportUser } from './export';
 
 export const privacyHandlers: Handlers<typeof privacyRoutes> = {
@@ -49,6 +49,9 @@ export const privacyHandlers: Handlers<typeof privacyRoutes> = {
 
   async 'DELETE /me'(ctx, call) {
     requirePin(call);
+    requireNoPause(ctx, call);
     await inTransaction(ctx, tx => requestDeletion(tx, call.user));
   },
+
+  'POST /auth/deleted': async (ctx, { body }) => ({ ids: await deletedAmong(ctx, body.ids) }),
 };

@@ -18,19 +18,23 @@ import { openingState } from './reopening';
 
 const RELOCK_AFTER = 5 * MINUTE;
 
-function SignedIn(): ReactNode {
+function Main(): ReactNode {
   const account = useAccount();
   const opening = useLocalQuery(['opening'], () => openingState(account));
-  const { role, pinId } = useUser();
-  const { openFor } = useStore(account.pin.state);
-  if (pinId && !openFor.includes(pinId))
-    return <Navigator key="lock" screens={{ Lock: LockScreen }} />;
-  if (!role) return <Navigator key="setup" screens={{ ProfileSetup: ProfileSetupScreen }} />;
   return opening.isPending ? (
     <Gradient name="wash" />
   ) : (
     <Navigator screens={mainScreens} initialState={opening.data} />
   );
+}
+
+function SignedIn(): ReactNode {
+  const { pin } = useAccount();
+  const { role } = useUser();
+  const locked = useStore(pin.state, () => pin.isClosed());
+  if (locked) return <Navigator key="lock" screens={{ Lock: LockScreen }} />;
+  if (!role) return <Navigator key="setup" screens={{ ProfileSetup: ProfileSetupScreen }} />;
+  return <Main />;
 }
 
 export default function Root(): ReactNode {

@@ -6,14 +6,16 @@ import { inBackground } from '../utils/inBackground';
 
 const KEY = 'screenToReopen';
 
-/** If the app is killed while this screen is open, it comes back to it. */
+/** If the app is killed or locks while this screen is open, it comes back to it. */
 export function useReopenAfterRestart(): void {
-  const { cache } = useAccount();
+  const { cache, pin } = useAccount();
   const { name, params } = useRoute();
   useEffect(() => {
     inBackground(cache.set({ [KEY]: { name, params } }));
-    return () => inBackground(cache.remove([KEY]));
-  }, [cache, name, params]);
+    return () => {
+      if (!pin.isClosed()) inBackground(cache.remove([KEY]));
+    };
+  }, [cache, pin, name, params]);
 }
 
 export async function openingState({ cache }: Account): Promise<InitialState> {

@@ -10,6 +10,7 @@ import { FORMAT, LocalStore } from '../offline/localStore';
 import type { Patch } from '../offline/records';
 import { Replica } from '../offline/replica';
 import { Sync } from '../offline/sync';
+import type { Preferences } from '../store/preferences';
 import { inBackground } from '../utils/inBackground';
 import { Api } from './api';
 import { Chat } from './chat';
@@ -29,6 +30,15 @@ export interface AccountParts {
   wantsMedia(): boolean;
   onSynced(): void;
   onRefused(): void;
+}
+
+/** The preferences that each person on a phone sets for themselves. */
+export type Tastes = Partial<Pick<Preferences, 'appearance' | 'speechRate'>>;
+
+/** Everyone who has rows on the phone, signed in or not. */
+export async function storedUserIds(storage: Device['storage']): Promise<string[]> {
+  const paths = (await storage.getAllKeys()).map(key => key.split('/'));
+  return [...new Set(paths.flatMap(([, area, id]) => (area === 'users' && id ? [id] : [])))];
 }
 
 /** All that belongs to one signed-in user. Accounts share nothing, so no reply can land in another's. */
@@ -52,6 +62,7 @@ export class Account {
   readonly folder: string;
   /** For files that may stay only while they are on screen. */
   readonly passingFolder: string;
+  tastes?: Tastes;
   private readonly store: LocalStore;
 
   constructor(
@@ -90,6 +101,7 @@ export class Account {
     await Promise.all([
       this.replica.load().then(() => this.exams.load()),
       this.chat.load(),
+      this.cache.get<Tastes>('tastes').then(tastes => (this.tastes = tastes)),
       restoreQueries(this.queries, this.cache.within('queries')),
     ]);
   }
@@ -115,6 +127,11 @@ export class Account {
     return this.queue({ kind: 'profile', fields }, [
       { collection: 'users', fields: { ...fields, id: this.id } },
     ]);
+  }
+
+  keepTastes(changes: Tastes): Promise<void> {
+    this.tastes = { ...this.tastes, ...changes };
+    return this.cache.set({ tastes: this.tastes });
   }
 
   /** Picks up what a lost connection or a spell in the background left undone. */

@@ -10,8 +10,9 @@ import { createNetworkStore } from '../store/network';
 import { defaultPreferences, type Preferences } from '../store/preferences';
 import { inBackground } from '../utils/inBackground';
 import { takingTurns } from '../utils/takingTurns';
-import { Account } from './account';
+import { Account, storedUserIds } from './account';
 import { Api } from './api';
+import { gatherFamily } from './family';
 import { createQueryClient } from './queryClient';
 import { Reader } from './reader';
 import type { ServerLink } from './serverLink';
@@ -41,7 +42,9 @@ export class Phone {
   readonly api: Api;
   readonly queries: QueryClient;
   readonly reader: Reader;
-  private readonly inTurn = takingTurns();
+  private readonly admitInTurn = takingTurns();
+  private readonly fetchInTurn = takingTurns();
+  private sharedPreferences: Preferences;
   private readonly store: LocalStore;
   private subscriptions: (() => void)[] = [];
 
@@ -50,7 +53,8 @@ export class Phone {
     this.server = server;
     this.clock = clock;
     this.store = new LocalStore(device.storage);
-    this.preferences = createStore(() => defaultPreferences(device.locale));
+    this.sharedPreferences = defaultPreferences(device.locale);
+    this.preferences = createStore(() => this.sharedPreferences);
     this.library = new Library(this.store.within('library'), device.files);
     this.reader = new Reader(device.speech, () => this.preferences.getState().speechRate);
     this.api = new Api(this, device.files);
@@ -65,8 +69,9 @@ export class Phone {
       this.library.load(),
     ]);
     const accounts = await Promise.all((saved?.ids ?? []).map(id => this.openAccount(id)));
-    this.preferences.setState({ ...preferences });
+    this.sharedPreferences = { ...this.sharedPreferences, ...preferences };
     this.roster.setState({ accounts, active: accounts.find(({ id }) => id === saved?.activeId) });
+    this.showPreferences();
 
     this.subscriptions = [
       this.device.connectivity.subscribe(connected => {
@@ -85,6 +90,7 @@ export class Phone {
   wake(): void {
     this.syncAll();
     this.roster.getState().active?.catchUp();
+    inBackground(this.eraseDeleted());
   }
 
   stop(): void {
@@ -93,8 +99,11 @@ export class Phone {
   }
 
   async setPreferences(changes: Partial<Preferences>): Promise<void> {
+    const { active } = this.roster.getState();
     this.preferences.setState(changes);
-    await this.store.set({ preferences: this.preferences.getState() });
+    if (active && (changes.appearance || changes.speechRate)) return active.keepTastes(changes);
+    this.sharedPreferences = { ...this.sharedPreferences, ...changes };
+    await this.store.set({ preferences: this.sharedPreferences });
   }
 
   find(id: string): Account | undefined {
@@ -108,17 +117,26 @@ export class Phone {
   }
 
   /** Adds someone to the phone, without handing it to them. */
-  async admit({ user, ...tokens }: Tokens & { user: User }): Promise<Account> {
-    const account = await this.openAccount(user.id);
-    await account.session.keep(tokens);
-    await account.replica.accept({ users: [user] });
-    const { accounts, active } = this.roster.getState();
-    await this.setRoster({
-      accounts: [...accounts.filter(({ id }) => id !== user.id), account],
-      active,
+  admit({ user, ...tokens }: Tokens & { user: User }): Promise<Account> {
+    return this.admitInTurn(async () => {
+      const account = this.find(user.id) ?? (await this.openAccount(user.id));
+      // A new sign-in must prove the PIN to the server, and an iPhone's keychain outlives the app.
+      await account.pin.forget();
+      await account.session.keep(tokens);
+      await account.replica.accept({ users: [user] });
+      const { accounts, active } = this.roster.getState();
+      await this.setRoster({ accounts: [...new Set([...accounts, account])], active });
+      account.sync.soon();
+      return account;
     });
-    account.sync.soon();
-    return account;
+  }
+
+  /** Signs one of the holder's profiles in, unless it is already here. */
+  fetchProfile(holder: Account, id: string): Promise<void> {
+    return this.fetchInTurn(async () => {
+      if (!this.find(id))
+        await this.admit(await holder.api.call('POST /profiles/:id/session', { params: { id } }));
+    });
   }
 
   async switchTo(account: Account): Promise<void> {
@@ -160,36 +178,48 @@ export class Phone {
     }
   }
 
-  /** Brings in the profiles that were added on another phone, or before this one was bought. */
-  private async gatherFamily(holder: Account): Promise<void> {
-    const here = this.roster
-      .getState()
-      .accounts.filter(account => account.user().holderId === holder.id);
-    if (here.length === holder.user().profileCount) return;
-    // Those that were removed or have left find out by syncing.
-    here.forEach(profile => profile.sync.soon());
-    for (const { id } of (await holder.api.call('GET /profiles', {})).items) {
-      if (!this.find(id))
-        await this.admit(await holder.api.call('POST /profiles/:id/session', { params: { id } }));
-    }
+  /** Unsent work waits for its owner's return, which a deleted one will never make. */
+  private async eraseDeleted(): Promise<void> {
+    const absent = (await storedUserIds(this.device.storage)).filter(id => !this.find(id));
+    if (absent.length === 0) return;
+    const { ids } = await this.api.call('POST /auth/deleted', { body: { ids: absent } });
+    for (const id of ids) await this.createAccount(id).forget({ unsentWork: 'erase' });
   }
 
-  private async openAccount(id: string): Promise<Account> {
+  private async dropRefused(account: Account): Promise<void> {
+    await this.forget(account, 'keep');
+    // The holder may have gone too, or have put someone else in this place.
+    this.find(account.user().holderId ?? '')?.sync.soon();
+    await this.eraseDeleted();
+  }
+
+  private createAccount(id: string): Account {
     const account: Account = new Account(id, {
       device: this.device,
       clock: this.clock,
       library: this.library,
       transport: this,
       wantsMedia: () => !this.preferences.getState().textOnly,
-      onSynced: () => inBackground(this.inTurn(() => this.gatherFamily(account))),
-      onRefused: () => inBackground(this.forget(account, 'keep')),
+      onSynced: () => inBackground(gatherFamily(this, account)),
+      onRefused: () => inBackground(this.dropRefused(account)),
     });
+    return account;
+  }
+
+  private async openAccount(id: string): Promise<Account> {
+    const account = this.createAccount(id);
     await account.load();
     return account;
   }
 
+  private showPreferences(): void {
+    const { active } = this.roster.getState();
+    this.preferences.setState({ ...this.sharedPreferences, ...active?.tastes });
+  }
+
   private async setRoster({ accounts, active }: Roster): Promise<void> {
     this.roster.setState({ accounts, active });
+    this.showPreferences();
     // Removing needs no room on a full disk.
     if (accounts.length === 0) return this.store.remove(['roster']);
     await this.store.set({ roster: { ids: accounts.map(({ id }) => id), activeId: active?.id } });

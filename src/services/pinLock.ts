@@ -41,6 +41,11 @@ export class PinLock {
     this.missedAt = account.clock.ticks();
   }
 
+  isClosed(): boolean {
+    const { pinId } = this.account.user();
+    return !!pinId && !this.state.getState().openFor.includes(pinId);
+  }
+
   close(): void {
     this.state.setState({ openFor: [] });
   }

@@ -17,13 +17,14 @@ export default function AddProfileScreen({ navigation }: ScreenProps<'AddProfile
   const phone = usePhone();
   const holder = useAccount();
   const { country, pinId, profileCount } = useUser();
+  const [isFirst] = useState(profileCount === 0);
   const [draft, setDraft] = useState(blankProfile(country));
 
   const add = useAction(async () => {
     if (!hasLevel(draft)) return;
     await addProfile(phone, holder, { ...draft, country: undefined });
     // From now on others use this phone, and the holder's profile has the money.
-    if (profileCount === 0 && !pinId) navigation.replace('Pin');
+    if (isFirst && !pinId) navigation.replace('Pin');
     else navigation.goBack();
   });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../contract/api/accounts';
 import { limits } from '../../../contract/limits';
@@ -19,7 +19,8 @@ import { useLevelName } from '../../hooks/useLevelName';
 import { usePhone } from '../../hooks/usePhone';
 import { details } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { giveCredits, removeProfile } from '../../services/family';
+import { giveCredits, matchFamily, removeProfile } from '../../services/family';
+import { inBackground } from '../../utils/inBackground';
 
 const giftSizes = [1, 2, 5, 10, 20];
 
@@ -29,7 +30,7 @@ function ProfileCard({ profile }: { profile: User }): ReactNode {
   const holder = useAccount();
   const levelName = useLevelName();
   const [giving, setGiving] = useState(false);
-  const [gift, setGift] = useState<number>();
+  const [gift, setGift] = useState<{ size: number; balance: number }>();
   const { id, name } = profile;
   const credits = t('common.credits', { count: profile.creditBalance });
 
@@ -69,15 +70,15 @@ function ProfileCard({ profile }: { profile: User }): ReactNode {
             value: count,
             label: t('common.credits', { count }),
           }))}
-          value={gift}
-          onChange={setGift}
+          value={gift?.size}
+          onChange={size => setGift({ size, balance: holder.user().creditBalance })}
         />
       )}
-      {gift !== undefined && (
+      {gift && (
         <CostSheet
           item={t('family.giftTo', { name })}
-          cost={gift}
-          onConfirm={cost => giveCredits(holder, id, cost)}
+          cost={gift.size}
+          onConfirm={cost => giveCredits(holder, id, cost, gift.balance)}
           onClose={() => setGift(undefined)}
         />
       )}
@@ -87,7 +88,13 @@ function ProfileCard({ profile }: { profile: User }): ReactNode {
 
 export default function FamilyScreen({ navigation }: ScreenProps<'Family'>): ReactNode {
   const { t } = useTranslation();
+  const phone = usePhone();
+  const holder = useAccount();
   const profiles = useProfiles();
+  const family = profiles.data?.items;
+  useEffect(() => {
+    if (family) inBackground(matchFamily(phone, holder, family));
+  }, [phone, holder, family]);
   const room = profiles.data && profiles.data.items.length < limits.profilesPerHolder;
   return (
     <Screen

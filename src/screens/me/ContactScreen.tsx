@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Reply } from '../../../contract/api';
 import { OTHER_COUNTRY } from '../../../contract/countries';
 import Button from '../../components/Button';
 import CodeEntry from '../../components/CodeEntry';
 import ContactField, { type ContactDraft } from '../../components/ContactField';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useAccount, useUser } from '../../hooks/useAccount';
@@ -24,11 +26,9 @@ export default function ContactScreen({
     identifier: '',
     country: country ?? OTHER_COUNTRY,
   });
-  const [sentTo, setSentTo] = useState<string>();
+  const [sent, setSent] = useState<Reply<'POST /auth/request-code'>>();
   const requestCode = async (): Promise<void> =>
-    setSentTo(
-      (await api.call('POST /auth/request-code', { body: { ...contact, language } })).sentTo,
-    );
+    setSent(await api.call('POST /auth/request-code', { body: { ...contact, language } }));
   const send = useAction(requestCode, 'inline');
 
   async function confirm(code: string): Promise<void> {
@@ -40,8 +40,9 @@ export default function ContactScreen({
 
   return (
     <Screen title={t(`account.${kind}`)}>
-      {sentTo ? (
-        <CodeEntry sentTo={sentTo} onCode={confirm} onResend={requestCode} />
+      {sent?.membersOnly && <Notice tone="warning" message={t('me.noSmsToday')} />}
+      {sent ? (
+        <CodeEntry sentTo={sent.sentTo} onCode={confirm} onResend={requestCode} />
       ) : (
         <>
           <Text>{t(holderId ? 'family.leave' : 'me.contactHint')}</Text>
