@@ -4,7 +4,9 @@ import type { Reply } from '../../contract/api';
 import type { Changes, Work } from '../../contract/api/sync';
 import type { ErrorCode } from '../../contract/errors';
 import type { Clock } from '../device/clock';
+import { takingTurns } from '../utils/takingTurns';
 import type { LocalStore } from './localStore';
+import { RecordPages } from './recordPages';
 import { applyPatches, patchesOf, type Patch, type Records } from './records';
 
 export interface QueuedWork {
@@ -30,16 +32,20 @@ export class Replica {
   private confirmed: Records = {};
   private readonly queue = new Map<string, QueuedWork>();
   private lastOrder = 0;
+  private readonly pages: RecordPages;
+  private readonly inTurn = takingTurns();
 
   constructor(
     private readonly cache: LocalStore,
     private readonly outbox: LocalStore,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.pages = new RecordPages(cache);
+  }
 
   async load(): Promise<void> {
     const [patches, queued, cursor] = await Promise.all([
-      this.cache.within('records').values<Patch>(),
+      this.pages.load(),
       this.outbox.values<QueuedWork>(),
       this.cache.get<string>('cursor'),
     ]);
@@ -78,10 +84,7 @@ export class Replica {
     cursor: string | undefined = this.cursor?.replace(/\..*/, '.0'),
   ): Promise<void> {
     const patches = patchesOf(changes);
-    const rows = patches.map(
-      patch => [`records/${patch.collection}/${patch.fields.id}`, patch] as const,
-    );
-    await this.cache.set({ ...Object.fromEntries(rows), ...(cursor && { cursor }) });
+    await this.inTurn(() => this.pages.save(patches, cursor ? { cursor } : {}));
     this.cursor = cursor;
     this.confirmed = applyPatches(this.confirmed, patches);
     this.publish();
