@@ -9,6 +9,10 @@ import { inBackground } from '../utils/inBackground';
 
 type HandIn = (paper: Paper) => Promise<void>;
 
+function isOver(paper: Paper): boolean {
+  return paper.closed || timeLeft(paper) === 0;
+}
+
 /** Runs the timers of a user's mock exams, and hands each in at zero, whatever is on screen. */
 export class ExamRoom {
   /** By quiz id. */
@@ -28,9 +32,11 @@ export class ExamRoom {
 
   begin(quiz: Quiz, version: number, minutes: number): Promise<void> {
     const questions = quiz.questions.map(({ id, correct }) => ({ id, correct }));
+    const begunAt = this.clock.now();
     return this.keep({
-      ...beginSitting(quiz, version, this.clock.now()),
+      ...beginSitting(quiz, version, begunAt),
       title: quiz.title,
+      begunAt,
       allowedMs: minutes * MINUTE,
       flagged: [],
       questions,
@@ -42,12 +48,8 @@ export class ExamRoom {
     if (paper) await this.keep(paper, edit);
   }
 
-  async submit(quizId: string): Promise<void> {
-    const paper = this.state.getState()[quizId];
-    if (!paper) return;
-    await this.handIn(paper);
-    this.state.setState(({ [quizId]: _done, ...open }) => open, true);
-    await this.store.remove([quizId]);
+  submit(quizId: string): Promise<void> {
+    return this.change(quizId, paper => ({ ...paper, closed: true }));
   }
 
   stop(): void {
@@ -58,17 +60,19 @@ export class ExamRoom {
   private async keep(before: Paper, edit?: (paper: Paper) => Paper): Promise<void> {
     const { id, quizId } = before;
     const ticks = this.clock.ticks();
-    const timed = withTimePassed(
-      before,
-      this.clock.now(),
-      ticks - (this.tickedAt.get(id) ?? ticks),
-    );
-    const over = timeLeft(timed) === 0;
-    const paper = edit && !over ? edit(timed) : timed;
+    const timed = isOver(before)
+      ? before
+      : withTimePassed(before, this.clock.now(), ticks - (this.tickedAt.get(id) ?? ticks));
+    const paper = edit && !isOver(timed) ? edit(timed) : timed;
     this.tickedAt.set(id, ticks);
     this.state.setState({ [quizId]: paper });
     this.timer ??= setInterval(() => this.tick(), SECOND);
-    await (over ? this.submit(quizId) : this.store.set({ [quizId]: paper }));
+    // Saved even when over: a killed app must not reopen a paper whose attempt is already queued.
+    await this.store.set({ [quizId]: paper });
+    if (!isOver(paper)) return;
+    await this.handIn(paper);
+    this.state.setState(({ [quizId]: _done, ...open }) => open, true);
+    await this.store.remove([quizId]);
   }
 
   private tick(): void {
