@@ -30,16 +30,16 @@ export class Reader {
   async play(text: string, language: Language): Promise<void> {
     this.pause();
     const { turn } = this;
-    const noVoice = new Failure('voice_missing');
     const paused = this.state.getState();
     this.state.setState({ text, place: paused.text === text ? paused.place : 0, playing: true });
     try {
-      if (!(await this.speech.hasVoice(language))) throw noVoice;
+      if (!(await this.speech.hasVoice(language))) throw new Failure('voice_missing');
       for (const sentence of sentencesOf(text).slice(this.state.getState().place)) {
         if (turn !== this.turn) return;
-        await this.speech
-          .speak(sentence, { language, rate: this.rate() })
-          .catch(() => Promise.reject(noVoice));
+        await this.speech.speak(sentence, { language, rate: this.rate() }).catch(() => {
+          // Android also lists voices that need a connection or a download.
+          if (turn === this.turn) throw new Failure('voice_missing');
+        });
         if (turn !== this.turn) return;
         this.state.setState(({ place }) => ({ place: place + 1 }));
       }

@@ -2,6 +2,8 @@ import type { Maths } from '../../contract/api/modules';
 import { replaceFormulas } from '../../contract/rules/markup';
 import i18n from '../i18n';
 
+const timesSignOrEmphasis = /(\d\*(?=\d)| \* )|\*+/g;
+
 /** Reads a table row by row, naming each cell's column. */
 function spokenTable(table: string): string {
   const [header = [], , ...rows] = table
@@ -32,6 +34,6 @@ export function spokenText(markdown: string, language: string, maths?: Maths): s
     .replace(/_{3,}/g, t('learning.spoken.blank'))
     .replace(/(?:^ *\|.*\n?)+/gm, spokenTable)
     .replace(/^ *(?:#+|[-*]) +/gm, '')
-    .replace(/(\*{1,3})(\S(?:.*?\S)?)\1/g, '$2')
+    .replace(timesSignOrEmphasis, '$1')
     .trim();
 }
