@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { validate as isUuid } from 'uuid';
 import type { Attempt } from '../../contract/api/learning';
 import type { Outline } from '../../contract/api/modules';
 import { moduleIdOf } from '../../contract/rules/outline';
@@ -20,6 +21,7 @@ export function useAttempts(moduleId?: string): Attempt[] {
 export function useStudiedModuleIds(): string[] {
   const attempts = useRecords('attempts');
   const completions = useRecords('completions');
+  const reviews = useRecords('reviews');
   return useMemo(() => {
     const work = [
       ...Object.values(attempts).map(({ quizId, submittedAt }) => ({
@@ -27,13 +29,20 @@ export function useStudiedModuleIds(): string[] {
         at: submittedAt,
       })),
       ...Object.values(completions).map(({ id, completedAt }) => ({ partId: id, at: completedAt })),
+      ...Object.values(reviews).map(({ itemId, reviewedAt }) => ({
+        partId: itemId,
+        at: reviewedAt,
+      })),
     ];
-    return [
-      ...new Set(
-        work.sort((a, b) => (a.at < b.at ? 1 : -1)).map(({ partId }) => moduleIdOf(partId)),
-      ),
-    ];
-  }, [attempts, completions]);
+    const latest = new Map<string, string>();
+    for (const { partId, at } of work) {
+      const moduleId = moduleIdOf(partId);
+      if (at > (latest.get(moduleId) ?? '')) latest.set(moduleId, at);
+    }
+    // A flashcard's id starts with its studio set's.
+    const modules = [...latest].filter(([id]) => !isUuid(id));
+    return modules.sort(([, a], [, b]) => (a < b ? 1 : -1)).map(([id]) => id);
+  }, [attempts, completions, reviews]);
 }
 
 export function useLessonProgress(lessons: Outline['lessons']): {

@@ -59,8 +59,11 @@ export function useSituation(): Situation {
         set.cards.map(({ id }) => ({ id, parentId: set.id })),
       ),
       isCompleted: lessonId => lessonId in completions,
-      revisedToday: Object.values(reviews).filter(review => dayAt(review.reviewedAt) === today)
-        .length,
+      revisedToday: new Set(
+        Object.values(reviews)
+          .filter(review => dayAt(review.reviewedAt) === today)
+          .map(review => review.itemId),
+      ).size,
       examDay: daysLeft === undefined ? undefined : today + daysLeft,
     }),
     [memories, today, dayAt, downloads, userId, studied, sets, completions, reviews, daysLeft],

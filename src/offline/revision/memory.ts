@@ -42,13 +42,15 @@ export function recall({ strength, lastDay }: Memory, today: number): number {
 }
 
 const SHARE_OF_TIME_TO_EXAM = 0.75;
+// What was known this close to the exam needs no further review.
+const LAST_DAYS = 3;
 
 export function dueDay({ strength, lastDay, missed }: Memory, examDay: number = Infinity): number {
   if (missed) return lastDay + 1;
   const due = lastDay + scheduler.next_interval(strength.stability, 0);
-  return due < examDay
+  return due < examDay || examDay - lastDay <= LAST_DAYS
     ? due
-    : lastDay + Math.max(Math.floor((examDay - lastDay) * SHARE_OF_TIME_TO_EXAM), 1);
+    : lastDay + Math.floor((examDay - lastDay) * SHARE_OF_TIME_TO_EXAM);
 }
 
 /** From 0 to 1. What was never seen, or last answered wrong, counts for nothing. */

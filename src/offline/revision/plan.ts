@@ -37,29 +37,37 @@ export interface Plan {
   lessonsPerWeek?: number;
 }
 
-/** The first lesson with unseen questions, in the module that is least well known. */
-function weakestOpening({
-  downloads,
-  memories,
-  today,
-}: Situation): { lesson: Outline['lessons'][number]; unseen: Item[] } | undefined {
-  const openings = downloads.flatMap(({ lessons, items }) => {
-    const unseen = items.filter(({ id }) => !memories.has(id));
-    const lesson = lessons.find(({ id }) => quizIdOf(id) === unseen[0]?.parentId);
-    const seenIds = items.map(({ id }) => id).filter(id => memories.has(id));
-    // A module not yet begun waits until the others are known.
-    const mastery = seenIds.length > 0 ? masteryOf(seenIds, memories, today) : UNBEGUN_MASTERY;
-    return lesson
-      ? [
-          {
-            lesson,
-            mastery,
-            unseen: unseen.filter(({ parentId }) => parentId === quizIdOf(lesson.id)),
-          },
-        ]
-      : [];
-  });
-  return openings.sort((a, b) => a.mastery - b.mastery)[0];
+interface Opening {
+  lesson: Outline['lessons'][number];
+  unseen: Item[];
+}
+
+/** Settles ties in the same way on every phone. */
+function byId(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/**
+ * The lessons with unseen questions: the next one of each module, from the least well known module
+ * on, then the ones after. Within a module, a lesson that was read goes first.
+ */
+function openingsOf({ downloads, memories, today, isCompleted }: Situation): Opening[] {
+  return downloads
+    .flatMap(({ lessons, items }) => {
+      const unseen = items.filter(({ id }) => !memories.has(id));
+      const seenIds = items.map(({ id }) => id).filter(id => memories.has(id));
+      // A module not yet begun waits until the others are known.
+      const mastery = seenIds.length > 0 ? masteryOf(seenIds, memories, today) : UNBEGUN_MASTERY;
+      return lessons
+        .map(lesson => ({
+          lesson,
+          unseen: unseen.filter(({ parentId }) => parentId === quizIdOf(lesson.id)),
+        }))
+        .filter(opening => opening.unseen.length > 0)
+        .sort((a, b) => Number(isCompleted(b.lesson.id)) - Number(isCompleted(a.lesson.id)))
+        .map((opening, turn) => ({ ...opening, turn, mastery }));
+    })
+    .sort((a, b) => a.turn - b.turn || a.mastery - b.mastery || byId(a.lesson.id, b.lesson.id));
 }
 
 /** The latest mistakes, then what is due, then something new: never more than one day's load. */
@@ -72,21 +80,23 @@ export function planDay(situation: Situation): Plan {
         ? [{ item, memory, urgency: memory.missed ? memory.lastDay : -recall(memory, today) }]
         : [];
     })
-    .sort((a, b) => b.urgency - a.urgency || (a.item.id < b.item.id ? -1 : 1))
+    .sort((a, b) => b.urgency - a.urgency || byId(a.item.id, b.item.id))
     .slice(0, DAILY_ITEMS)
     .map(({ item, memory }): PlannedItem => ({ ...item, why: memory.missed ? 'mistake' : 'due' }));
 
-  const opening = weakestOpening(situation);
+  const openings = openingsOf(situation);
   const fresh = [
-    ...flashcards.filter(({ id }) => !memories.has(id)),
-    ...(opening?.unseen ?? []),
+    ...flashcards
+      .filter(({ id }) => !memories.has(id))
+      .sort((a, b) => byId(a.parentId, b.parentId)),
+    ...openings.flatMap(opening => opening.unseen),
   ].map((item): PlannedItem => ({ ...item, why: 'new' }));
   const lessonsLeft = downloads
     .flatMap(download => download.lessons)
     .filter(({ id }) => !situation.isCompleted(id)).length;
   return {
     items: [...due, ...fresh].slice(0, Math.max(DAILY_ITEMS - revisedToday, 0)),
-    nextLesson: opening?.lesson,
+    nextLesson: openings[0]?.lesson,
     lessonsPerWeek: examDay && Math.ceil(lessonsLeft / Math.max((examDay - today) / 7, 1)),
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPaperId, moduleIdOf } from '../../../contract/rules/outline';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Figures from '../../components/Figures';
@@ -21,7 +22,11 @@ export default function ProgressScreen({ navigation }: ScreenProps<'Progress'>):
   const attempts = useAttempts();
   const completions = Object.values(useRecords('completions'));
   const reviews = Object.values(useRecords('reviews'));
-  const moduleIds = useStudiedModuleIds();
+  const mocks = attempts
+    .map(({ quizId }) => quizId)
+    .filter(isPaperId)
+    .map(moduleIdOf);
+  const moduleIds = useStudiedModuleIds().filter(id => !mocks.includes(id));
   const times = [
     ...attempts.map(done => done.submittedAt),
     ...completions.map(done => done.completedAt),
@@ -76,11 +81,16 @@ export default function ProgressScreen({ navigation }: ScreenProps<'Progress'>):
               onPress={() => navigation.navigate('Attempts', {})}
             />
           </Rows>
-          <Section title={t('revision.progress.mastery')} hint={t('revision.progress.masteryHint')}>
-            {moduleIds.map(moduleId => (
-              <ModuleMastery key={moduleId} moduleId={moduleId} knowledge={knowledge} />
-            ))}
-          </Section>
+          {moduleIds.length > 0 && (
+            <Section
+              title={t('revision.progress.mastery')}
+              hint={t('revision.progress.masteryHint')}
+            >
+              {moduleIds.map(moduleId => (
+                <ModuleMastery key={moduleId} moduleId={moduleId} knowledge={knowledge} />
+              ))}
+            </Section>
+          )}
           {attempts.length > 0 && <MarksChart attempts={attempts} />}
         </>
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '../../../contract/errors';
 import { isRight } from '../../../contract/rules/grading';
 import Button from '../../components/Button';
 import Correction from '../../components/Correction';
@@ -8,7 +9,7 @@ import FlashcardView from '../../components/FlashcardView';
 import Loaded from '../../components/Loaded';
 import Pill from '../../components/Pill';
 import QuestionView from '../../components/QuestionView';
-import { MaterialContext } from '../../components/RichText/material';
+import { LanguageContext, MaterialContext } from '../../components/RichText/material';
 import ScoreCard from '../../components/ScoreCard';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
@@ -29,9 +30,11 @@ interface StepProps {
   index: number;
   total: number;
   onDone(right: boolean): void;
+  /** An update dropped the question after the sitting began. */
+  onGone(): void;
 }
 
-function Step({ item, index, total, onDone }: StepProps): ReactNode {
+function Step({ item, index, total, onDone, onGone }: StepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
@@ -40,6 +43,10 @@ function Step({ item, index, total, onDone }: StepProps): ReactNode {
   const [verdict, setVerdict] = useState<boolean>();
   const asked = content.data && 'question' in content.data ? content.data : undefined;
   const lessonId = asked?.question.lessonId;
+  const gone = hasCode(content.error, 'not_found');
+  useEffect(() => {
+    if (gone) onGone();
+  }, [gone, onGone]);
 
   const answer = useAction(async (right: boolean) => {
     await recordReview(account, item.id, right);
@@ -73,7 +80,9 @@ function Step({ item, index, total, onDone }: StepProps): ReactNode {
         <Loaded query={content}>
           {shown =>
             'card' in shown ? (
-              <FlashcardView card={shown.card} onJudged={answer.run} />
+              <LanguageContext value={shown.language}>
+                <FlashcardView card={shown.card} onJudged={answer.run} />
+              </LanguageContext>
             ) : verdict === undefined ? (
               <QuestionView question={shown.question} choices={choices} onChange={setChoices} />
             ) : (
@@ -96,7 +105,7 @@ function Step({ item, index, total, onDone }: StepProps): ReactNode {
 
 export default function RevisionScreen({ route, navigation }: ScreenProps<'Revision'>): ReactNode {
   const { t } = useTranslation();
-  const { items } = route.params;
+  const [items, setItems] = useState(route.params.items);
   const [verdicts, setVerdicts] = useState<boolean[]>([]);
   const item = items[verdicts.length];
   if (item)
@@ -107,6 +116,7 @@ export default function RevisionScreen({ route, navigation }: ScreenProps<'Revis
         index={verdicts.length}
         total={items.length}
         onDone={right => setVerdicts([...verdicts, right])}
+        onGone={() => setItems(items.filter(other => other !== item))}
       />
     );
   return (
@@ -114,11 +124,15 @@ export default function RevisionScreen({ route, navigation }: ScreenProps<'Revis
       title={t('revision.title')}
       footer={<Button label={t('common.continue')} onPress={navigation.goBack} />}
     >
-      <ScoreCard right={verdicts.filter(Boolean).length} total={items.length}>
-        <Text variant="caption" centered>
-          {t('revision.comeBack')}
-        </Text>
-      </ScoreCard>
+      {items.length > 0 ? (
+        <ScoreCard right={verdicts.filter(Boolean).length} total={items.length}>
+          <Text variant="caption" centered>
+            {t('revision.comeBack')}
+          </Text>
+        </ScoreCard>
+      ) : (
+        <Text centered>{t('revision.done')}</Text>
+      )}
     </Screen>
   );
 }
