@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Quiz } from '../../contract/api/modules';
 import { MINUTE, SECOND } from '../../contract/time';
 import type { Clock } from '../device/clock';
-import { LocalStore } from '../offline/localStore';
+import type { LocalStore } from '../offline/localStore';
 import { timeLeft, withTimePassed, type Paper } from '../offline/paper';
 import { beginSitting } from '../offline/sitting';
 import { inBackground } from '../utils/inBackground';

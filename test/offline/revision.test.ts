@@ -50,6 +50,7 @@ beforeEach(async () => {
   await phone.sync();
   [missed, ...known] = phone.records('attempts')[0].answers.map(answer => answer.questionId);
 });
+afterEach(HeadlessPhone.closeAll);
 
 test('In flight mode, a missed question returns the next day and a known one recedes', async () => {
   phone.goOffline();
