@@ -3,16 +3,15 @@ import { Failure } from '../contract/errors';
 import { limits } from '../contract/limits';
 import { HOUR } from '../contract/time';
 import { fromNow, type Context } from './context';
-import { one } from './db/rows';
+import { given, one, prepared } from './db/rows';
 import type { UserRow } from './db/schema/accounts';
 import { counters } from './db/schema/service';
 
-/** Counts one use, across all server processes, and gives the total in the current window. */
-export async function countUse(ctx: Context, key: string, windowMs: number): Promise<number> {
-  const expired = sql`${counters.resetsAt} <= ${ctx.now()}`;
-  const counter = await ctx.db
+const oneMoreUse = prepared(db => {
+  const expired = sql`${counters.resetsAt} <= ${given('now')}`;
+  return db
     .insert(counters)
-    .values({ key, uses: 1, resetsAt: fromNow(ctx, windowMs) })
+    .values({ key: given('key'), uses: 1, resetsAt: given('resetsAt') })
     .onConflictDoUpdate({
       target: counters.key,
       set: {
@@ -20,9 +19,15 @@ export async function countUse(ctx: Context, key: string, windowMs: number): Pro
         resetsAt: sql`case when ${expired} then excluded.resets_at else ${counters.resetsAt} end`,
       },
     })
-    .returning()
-    .then(one);
-  return counter.uses;
+    .returning({ uses: counters.uses })
+    .prepare('one_more_use');
+});
+
+/** Counts one use, across all server processes, and gives the total in the current window. */
+export async function countUse(ctx: Context, key: string, windowMs: number): Promise<number> {
+  const window = { key, now: ctx.now(), resetsAt: fromNow(ctx, windowMs) };
+  const { uses } = await oneMoreUse(ctx.db).execute(window).then(one);
+  return uses;
 }
 
 export async function uncountUse(ctx: Context, key: string): Promise<void> {

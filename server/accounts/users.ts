@@ -1,8 +1,8 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { ProfileEdit } from '../../contract/api/accounts';
 import { laterFields } from '../../contract/rules/merging';
 import type { Context } from '../context';
-import { one } from '../db/rows';
+import { given, one, prepared } from '../db/rows';
 import { users, type UserRow } from '../db/schema/accounts';
 import { randomCode } from '../secrets';
 import type { Contact } from './contact';
@@ -30,17 +30,20 @@ export function updateUser(
   return ctx.db.update(users).set(fields).where(eq(users.id, userId)).returning().then(one);
 }
 
-function livingUser(userId: string): SQL | undefined {
-  return and(eq(users.id, userId), isNull(users.deletionRequestedAt));
-}
+export const isLivingUser = and(eq(users.id, given('userId')), isNull(users.deletionRequestedAt));
+
+const livingUser = prepared(db => db.select().from(users).where(isLivingUser).prepare('user'));
+const lockedUser = prepared(db =>
+  db.select().from(users).where(isLivingUser).for('no key update').prepare('locked_user'),
+);
 
 export function readUser(ctx: Context, userId: string): Promise<UserRow> {
-  return ctx.db.select().from(users).where(livingUser(userId)).then(one);
+  return livingUser(ctx.db).execute({ userId }).then(one);
 }
 
 /** Reads a user afresh, and makes their other transactions wait for this one. */
 export function lockUser(tx: Context, userId: string): Promise<UserRow> {
-  return tx.db.select().from(users).where(livingUser(userId)).for('no key update').then(one);
+  return lockedUser(tx.db).execute({ userId }).then(one);
 }
 
 export async function editProfile(

@@ -1,11 +1,25 @@
-import { and, eq, exists, ne, not, sql } from 'drizzle-orm';
+import { and, eq, ne, notExists } from 'drizzle-orm';
 import type { Server } from 'socket.io';
 import type { ServerEvents } from '../../contract/api/chat';
 import { afterCommit, type Context } from '../context';
+import { given, prepared } from '../db/rows';
 import { sessions } from '../db/schema/accounts';
 import { blocks, members, type ThreadRow } from '../db/schema/chat';
 import { staff } from '../db/schema/staff';
 import { staffRoom } from '../live';
+
+const listeningPhones = prepared(db => {
+  const blocksOfSender = db
+    .select()
+    .from(blocks)
+    .where(and(eq(blocks.userId, members.userId), eq(blocks.blockedId, given('senderId'))));
+  return db
+    .select({ id: sessions.id })
+    .from(members)
+    .innerJoin(sessions, eq(sessions.userId, members.userId))
+    .where(and(eq(members.threadId, given('threadId')), notExists(blocksOfSender)))
+    .prepare('listening_phones');
+});
 
 /** The rooms of the phones that may hear a message in this thread right now. */
 export async function audienceOf(
@@ -13,19 +27,7 @@ export async function audienceOf(
   thread: ThreadRow,
   senderId: string | null,
 ): Promise<string[]> {
-  const blocksSender = senderId
-    ? exists(
-        ctx.db
-          .select()
-          .from(blocks)
-          .where(and(eq(blocks.userId, members.userId), eq(blocks.blockedId, senderId))),
-      )
-    : sql`false`;
-  const phones = await ctx.db
-    .select({ id: sessions.id })
-    .from(members)
-    .innerJoin(sessions, eq(sessions.userId, members.userId))
-    .where(and(eq(members.threadId, thread.id), not(blocksSender)));
+  const phones = await listeningPhones(ctx.db).execute({ threadId: thread.id, senderId });
   return phones.map(({ id }) => id);
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, exists, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { message, type MessageSend } from '../../contract/api/chat';
 import { uuid } from '../../contract/api/fields';
 import { Failure } from '../../contract/errors';
@@ -7,9 +7,9 @@ import { firstName } from '../../contract/rules/text';
 import { MINUTE } from '../../contract/time';
 import { afterCommit, inTransaction, type Context } from '../context';
 import { countUse } from '../counters';
-import { one } from '../db/rows';
+import { given, one, prepared, preparedInsert } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
-import { members, messages, threads, type MessageRow } from '../db/schema/chat';
+import { members, messages, threads, type MessageRow, type ThreadRow } from '../db/schema/chat';
 import { files, type FileRow } from '../db/schema/files';
 import type { StaffRow } from '../db/schema/staff';
 import { inspectUpload } from '../files/inspect';
@@ -17,44 +17,44 @@ import { keepFiles, storeUpload } from '../files/storage';
 import { parseInput } from '../http/errors';
 import { newestFirst, pageOf, type Page } from '../http/paging';
 import { alertStaff, audienceOf, emitTo } from './audience';
-import { isMember, threadOfMember } from './threads';
+import { lockThreadOfMember, threadOfMember } from './threads';
 
 type Draft = MessageSend & { fileKey?: string };
 type Author = Pick<MessageRow, 'senderId' | 'staffId' | 'senderName'>;
 
-/** Numbers a message under its thread's lock, so numbers commit in order. It is announced after. */
-function post(ctx: Context, author: Author, mayWrite: SQL, draft: Draft): Promise<MessageRow> {
-  return inTransaction(ctx, async tx => {
-    const thread = await tx.db
-      .select()
-      .from(threads)
-      .where(and(eq(threads.id, draft.threadId), mayWrite))
-      .for('no key update')
-      .then(one);
-    // The statement above saw the members as they were before it waited for the lock.
-    if (author.senderId && thread.kind === 'group')
-      await threadOfMember(tx, thread.id, author.senderId);
-    const [posted] = await tx.db
-      .insert(messages)
-      .values({ ...draft, ...author, seq: thread.lastSeq + 1, sentAt: tx.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (!posted) return sentBefore(tx, author, draft);
+const insertMessage = preparedInsert(messages);
 
-    const inbox = thread.kind !== 'group' && {
-      open: true,
-      waitingSince: author.staffId ? null : (thread.waitingSince ?? tx.now()),
-    };
-    await tx.db
-      .update(threads)
-      .set({ lastSeq: posted.seq, ...inbox })
-      .where(eq(threads.id, thread.id));
-    if (draft.fileKey) await keepFiles(tx, [draft.fileKey]);
-    const audience = await audienceOf(tx, thread, author.senderId);
-    afterCommit(tx, () => emitTo(ctx, audience, 'message:new', message.parse(posted)));
-    await alertStaff(tx, thread);
-    return posted;
-  });
+const advanceThread = prepared(db =>
+  db
+    .update(threads)
+    .set({
+      lastSeq: sql`${given('seq')}`,
+      open: sql`${given('open')}`,
+      waitingSince: sql`${given('waitingSince')}`,
+    })
+    .where(eq(threads.id, given('threadId')))
+    .prepare('advance_thread'),
+);
+
+/** The caller has locked the thread, so numbers commit in order. The message is announced after. */
+async function post(
+  tx: Context,
+  thread: ThreadRow,
+  author: Author,
+  draft: Draft,
+): Promise<MessageRow> {
+  const seq = thread.lastSeq + 1;
+  const posted = { fileKey: null, ...draft, ...author, seq, sentAt: tx.now(), removed: false };
+  if (!(await insertMessage(tx.db, posted))) return sentBefore(tx, author, draft);
+
+  const open = thread.kind !== 'group';
+  const waitingSince = open && !author.staffId ? (thread.waitingSince ?? tx.now()) : null;
+  await advanceThread(tx.db).execute({ threadId: thread.id, seq, open, waitingSince });
+  if (draft.fileKey) await keepFiles(tx, [draft.fileKey]);
+  const audience = await audienceOf(tx, thread, author.senderId);
+  afterCommit(tx, () => emitTo(tx, audience, 'message:new', message.parse(posted)));
+  await alertStaff(tx, thread);
+  return posted;
 }
 
 async function sentBefore(
@@ -72,16 +72,13 @@ async function sentBefore(
   return earlier;
 }
 
-export async function postAsUser(ctx: Context, user: UserRow, draft: Draft): Promise<MessageRow> {
-  if ((await countUse(ctx, `messages:${user.id}`, MINUTE)) > limits.messagesPerMinute)
-    throw new Failure('too_many_messages');
-  const belongs = exists(ctx.db.select().from(members).where(isMember(draft.threadId, user.id)));
-  return post(
-    ctx,
-    { senderId: user.id, staffId: null, senderName: firstName(user.name) },
-    belongs,
-    draft,
-  );
+export function postAsUser(ctx: Context, user: UserRow, draft: Draft): Promise<MessageRow> {
+  const author = { senderId: user.id, staffId: null, senderName: firstName(user.name) };
+  return inTransaction(ctx, async tx => {
+    if ((await countUse(tx, `messages:${user.id}`, MINUTE)) > limits.messagesPerMinute)
+      throw new Failure('too_many_messages');
+    return post(tx, await lockThreadOfMember(tx, draft.threadId, user.id), author, draft);
+  });
 }
 
 /** Tutors see their own threads alone, and other staff the support threads. */
@@ -92,12 +89,16 @@ export function isInInboxOf(member: StaffRow): SQL {
 }
 
 export function postAsStaff(ctx: Context, member: StaffRow, draft: Draft): Promise<MessageRow> {
-  return post(
-    ctx,
-    { senderId: null, staffId: member.id, senderName: firstName(member.name) },
-    isInInboxOf(member),
-    draft,
-  );
+  const author = { senderId: null, staffId: member.id, senderName: firstName(member.name) };
+  return inTransaction(ctx, async tx => {
+    const thread = await tx.db
+      .select()
+      .from(threads)
+      .where(and(eq(threads.id, draft.threadId), isInInboxOf(member)))
+      .for('no key update')
+      .then(one);
+    return post(tx, thread, author, draft);
+  });
 }
 
 export async function postPhoto(

@@ -1,4 +1,5 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { Failure, type ErrorCode } from '../../contract/errors';
 import { underlyingError } from '../log';
 import type { Db } from './connect';
@@ -8,8 +9,6 @@ export function one<Row>([row]: Row[]): Row {
   if (!row) throw new Failure('not_found');
   return row;
 }
-
-import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** The condition of a filter that may be left out. */
 export function eqIfGiven(column: PgColumn, value: string | undefined): SQL | undefined {
@@ -31,4 +30,22 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
     queries.set(db, query);
     return query;
   };
+}
+
+/** In a prepared query, the value that each run gives under this name. */
+export const given = sql.placeholder;
+
+/** Prepares the insertion of a whole row, which says whether its keys were free. */
+export function preparedInsert<Table extends PgTable>(
+  table: Table,
+): (db: Db, row: Table['$inferSelect']) => Promise<boolean> {
+  const fields = Object.keys(getTableColumns(table));
+  const insert = prepared(db =>
+    db
+      .insert<PgTable>(table)
+      .values(Object.fromEntries(fields.map(field => [field, given(field)])))
+      .onConflictDoNothing()
+      .prepare(`insert_${getTableName(table)}`),
+  );
+  return async (db, row) => (await insert(db).execute(row)).rowCount === 1;
 }

@@ -1,11 +1,41 @@
-import { and, desc, eq, getTableColumns, gte, ne, not } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, ne, not, sql, sum, type SQL } from 'drizzle-orm';
 import { guidanceRoutes, type OpportunityDetail, type Track } from '../../contract/api/guidance';
+import type { Language } from '../../contract/schooling';
+import type { Context } from '../context';
 import { eqIfGiven, one } from '../db/rows';
-import { articles, sectors } from '../db/schema/guidance';
+import { articles, offerCounts, sectors } from '../db/schema/guidance';
 import type { Handlers } from '../http/handlers';
-import { newestFirst } from '../http/paging';
+import { newestFirst, type Page } from '../http/paging';
 import { localDay } from '../localDay';
 import { articleIn, isOpenOn, matchesSearch } from './articles';
+
+const RECENT_ARTICLES = 1500;
+
+/**
+ * Reading from the newest down soon fills a page for common words, but would read every article
+ * for words that seldom meet. So it stops early, and the index of words takes over.
+ */
+async function findOpportunities(
+  ctx: Context,
+  filter: SQL | undefined,
+  { language, q, cursor }: { language: Language; q?: string; cursor?: number },
+): Promise<Page<{ article: OpportunityDetail }>> {
+  const matches = matchesSearch(q);
+  const pageBy = (by: SQL, among?: SQL): ReturnType<typeof findOpportunities> =>
+    newestFirst(
+      ctx.db
+        .select({ number: articles.number, article: articleIn<OpportunityDetail>(language) })
+        .from(articles)
+        .$dynamic(),
+      { where: and(filter, matches, among), by, numberOf: row => row.number, cursor },
+    );
+  if (!matches) return pageBy(sql`number`);
+
+  const newest = cursor ?? sql`(select max(number) from ${articles})`;
+  const recent = await pageBy(sql`number`, sql`number > ${newest}::bigint - ${RECENT_ARTICLES}`);
+  // Adding zero keeps PostgreSQL from walking the index of numbers.
+  return recent.nextCursor ? recent : pageBy(sql`number + 0`);
+}
 
 export const guidanceHandlers: Handlers<typeof guidanceRoutes> = {
   async 'GET /tracks'(ctx, { user, query: { language = user.language, q } }) {
@@ -18,23 +48,19 @@ export const guidanceHandlers: Handlers<typeof guidanceRoutes> = {
   },
 
   async 'GET /sectors'(ctx, { user, query: { language = user.language } }) {
-    const openOffers = ctx.db.$count(
-      articles,
-      and(
-        eq(articles.sector, sectors.id),
-        not(articles.withdrawn),
-        gte(articles.deadline, localDay(ctx, user.country)),
-      ),
-    );
+    const stillOpen = gte(offerCounts.deadline, localDay(ctx, user.country));
     const rows = await ctx.db
-      .select({ ...getTableColumns(sectors), openOffers })
+      .select({ ...getTableColumns(sectors), offers: sum(offerCounts.offers) })
       .from(sectors)
+      .leftJoin(offerCounts, and(eq(offerCounts.sector, sectors.id), stillOpen))
+      .groupBy(sectors.id)
       .orderBy(sectors.number);
     return {
       items: rows.map(row => ({
         ...row,
         title: row.name[language],
         summary: row.summary[language],
+        openOffers: Number(row.offers),
       })),
     };
   },
@@ -43,24 +69,13 @@ export const guidanceHandlers: Handlers<typeof guidanceRoutes> = {
     ctx,
     { user, query: { language = user.language, type, sector, country, q, cursor } },
   ) {
-    const { items, nextCursor } = await newestFirst(
-      ctx.db
-        .select({ number: articles.number, article: articleIn<OpportunityDetail>(language) })
-        .from(articles)
-        .$dynamic(),
-      {
-        where: and(
-          type ? eq(articles.type, type) : ne(articles.type, 'track'),
-          eqIfGiven(articles.sector, sector),
-          eqIfGiven(articles.country, country),
-          isOpenOn(localDay(ctx, user.country)),
-          matchesSearch(q),
-        ),
-        by: articles.number,
-        numberOf: row => row.number,
-        cursor,
-      },
+    const filter = and(
+      type ? eq(articles.type, type) : ne(articles.type, 'track'),
+      eqIfGiven(articles.sector, sector),
+      eqIfGiven(articles.country, country),
+      isOpenOn(localDay(ctx, user.country)),
     );
+    const { items, nextCursor } = await findOpportunities(ctx, filter, { language, q, cursor });
     return { items: items.map(row => row.article), nextCursor };
   },
 

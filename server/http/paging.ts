@@ -12,7 +12,7 @@ export interface Page<Item> {
 interface Numbering<Row> {
   where?: SQL;
   /** A column that only grows, and its value in a row. */
-  by: PgColumn;
+  by: PgColumn | SQL;
   numberOf(row: Row): number;
   cursor?: number;
   size?: number;

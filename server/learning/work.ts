@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { WorkOf } from '../../contract/api/sync';
 import { gradeAttempt } from '../../contract/rules/grading';
 import { moduleIdOf, quizIdOf } from '../../contract/rules/outline';
-import type { Context } from '../context';
-import { one } from '../db/rows';
-import { attempts, completions } from '../db/schema/learning';
+import { remember, type Context } from '../context';
+import { one, preparedInsert } from '../db/rows';
+import { attempts, completions, reviews } from '../db/schema/learning';
 import { markingKeys } from '../db/schema/modules';
 import { qualifyInvitee } from '../earnings/referrals';
 import { openVersion } from '../modules/access';
@@ -12,6 +12,10 @@ import { readModule } from '../modules/catalogue';
 import { markingKey } from '../modules/published';
 import { fileReport } from '../reports';
 import type { Stamp } from '../sync/stamp';
+
+const insertAttempt = preparedInsert(attempts);
+const insertCompletion = preparedInsert(completions);
+const insertReview = preparedInsert(reviews);
 
 export async function saveAttempt(
   tx: Context,
@@ -21,9 +25,11 @@ export async function saveAttempt(
   const { questions, moduleId, paid } = await markingKey(tx, work.quizId, work.version);
   // Marking would give away a locked module's answers.
   if (paid) await openVersion(tx, stamp.userId, moduleId);
-  await tx.db
-    .insert(attempts)
-    .values({ ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });
+  await insertAttempt(tx.db, { ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });
+}
+
+export async function saveReview(tx: Context, work: WorkOf<'review'>, stamp: Stamp): Promise<void> {
+  await insertReview(tx.db, { ...work, ...stamp, reviewedAt: stamp.at });
 }
 
 export async function reportMistake(
@@ -41,15 +47,14 @@ export async function saveCompletion(
   stamp: Stamp,
 ): Promise<void> {
   // Every lesson ever published has a quiz, even one that a newer version dropped.
-  await tx.db
-    .select({ version: markingKeys.version })
-    .from(markingKeys)
-    .where(eq(markingKeys.quizId, quizIdOf(lessonId)))
-    .limit(1)
-    .then(one);
-  await tx.db
-    .insert(completions)
-    .values({ ...stamp, id: lessonId, completedAt: stamp.at })
-    .onConflictDoNothing();
+  await remember(tx, `lesson ${lessonId}`, () =>
+    tx.db
+      .select({ version: markingKeys.version })
+      .from(markingKeys)
+      .where(eq(markingKeys.quizId, quizIdOf(lessonId)))
+      .limit(1)
+      .then(one),
+  );
+  await insertCompletion(tx.db, { ...stamp, id: lessonId, completedAt: stamp.at });
   await qualifyInvitee(tx, stamp.userId);
 }

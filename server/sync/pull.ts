@@ -3,6 +3,8 @@ import { user as userSchema } from '../../contract/api/accounts';
 import type { SyncOutcome } from '../../contract/api/sync';
 import { limits } from '../../contract/limits';
 import type { Context } from '../context';
+import { nestedRows, oneRow } from '../db/nested';
+import { given, one, prepared } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
 import { studioSets } from '../db/schema/ai';
 import { unlocks } from '../db/schema/credits';
@@ -23,6 +25,19 @@ export const syncedTables = {
   reviews,
 };
 
+const changedRecords = prepared(db => {
+  const lists = Object.entries(syncedTables).map(([name, table]) => {
+    const { userId, seq } = table;
+    const changed = and(
+      eq(userId, given('userId')),
+      gt(seq, given('after')),
+      lte(seq, given('upTo')),
+    );
+    return [name, nestedRows(table, changed)] as const;
+  });
+  return db.select(Object.fromEntries(lists)).from(oneRow).prepare('changed_records');
+});
+
 /** A cursor is the number of the last work that the phone has, then a hash of its user record. */
 export async function pull(
   ctx: Context,
@@ -35,13 +50,11 @@ export async function pull(
   const upTo = Math.min(after + limits.pageSize, user.syncSeq);
   const userHash = shortHash(JSON.stringify(userSchema.parse(user)));
 
-  const changes: Record<string, object[]> = userHash === heldHash ? {} : { users: [user] };
-  for (const [name, table] of upTo > after ? Object.entries(syncedTables) : []) {
-    const rows = await ctx.db
-      .select()
-      .from(table)
-      .where(and(eq(table.userId, user.id), gt(table.seq, after), lte(table.seq, upTo)));
-    if (rows.length > 0) changes[name] = rows;
-  }
+  const span = { userId: user.id, after, upTo };
+  const lists = Object.entries({
+    users: userHash === heldHash ? [] : [user],
+    ...(upTo > after && (await changedRecords(ctx.db).execute(span).then(one))),
+  });
+  const changes = Object.fromEntries(lists.filter(([, rows]) => rows.length > 0));
   return { changes, cursor: `${upTo}.${userHash}`, more: upTo < user.syncSeq };
 }

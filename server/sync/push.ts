@@ -1,15 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SyncOutcome, SyncRequest, Work } from '../../contract/api/sync';
 import { Failure, type ErrorCode } from '../../contract/errors';
 import { correctTimes } from '../../contract/rules/merging';
 import type { SignedIn } from '../accounts/sessions';
-import { editProfile, lockUser, updateUser } from '../accounts/users';
+import { editProfile, isLivingUser } from '../accounts/users';
 import type { Context } from '../context';
-import { sessions, type UserRow } from '../db/schema/accounts';
+import { given, one, prepared } from '../db/rows';
+import { sessions, users, type UserRow } from '../db/schema/accounts';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
-import { reviews } from '../db/schema/learning';
+
 import { syncReceipts } from '../db/schema/sync';
-import { reportMistake, saveAttempt, saveCompletion } from '../learning/work';
+import { reportMistake, saveAttempt, saveCompletion, saveReview } from '../learning/work';
 import { editRecord } from './editRecord';
 import type { Stamp } from './stamp';
 
@@ -21,7 +22,7 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
     case 'completion':
       return saveCompletion(tx, work, stamp);
     case 'review':
-      return tx.db.insert(reviews).values({ ...work, ...stamp, reviewedAt: stamp.at });
+      return saveReview(tx, work, stamp);
     case 'mistake':
       return reportMistake(tx, work, stamp);
     case 'pathStep':
@@ -34,6 +35,47 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
       return editProfile(tx, stamp.userId, work.fields, stamp.at);
   }
 }
+
+/** Locks the user, then writes a receipt for each id that has none. */
+const openBatch = prepared(db => {
+  const owner = db
+    .$with('owner')
+    .as(
+      db
+        .select({ id: users.id, syncSeq: users.syncSeq })
+        .from(users)
+        .where(isLivingUser)
+        .for('no key update'),
+    );
+  const receipts = db.$with('receipts').as(
+    db
+      .insert(syncReceipts)
+      .select(sql`select id, unnest(${given('ids')}::uuid[]) from ${owner}`)
+      .onConflictDoNothing()
+      .returning(),
+  );
+  return db
+    .with(owner, receipts)
+    .select({ lastSeq: owner.syncSeq, newIds: sql<string[]>`array(select id from ${receipts})` })
+    .from(owner)
+    .prepare('open_batch');
+});
+
+const closeBatch = prepared(db => {
+  const phone = db.$with('phone').as(
+    db
+      .update(sessions)
+      .set({ workedAt: sql`${given('workedAt')}` })
+      .where(eq(sessions.id, given('sessionId'))),
+  );
+  return db
+    .with(phone)
+    .update(users)
+    .set({ syncSeq: sql`${given('syncSeq')}` })
+    .where(eq(users.id, given('userId')))
+    .returning()
+    .prepare('close_batch');
+});
 
 /** Does each item once, however often it is sent. */
 export async function push(
@@ -51,25 +93,18 @@ export async function push(
     },
   ).map(time => new Date(time));
 
-  let { syncSeq } = await lockUser(tx, user.id);
-  const receipts = await tx.db
-    .insert(syncReceipts)
-    .values(items.map(({ id }) => ({ userId: user.id, id })))
-    .onConflictDoNothing()
-    .returning();
-  const unseen = new Set(receipts.map(receipt => receipt.id));
+  const userId = user.id;
+  const ids = items.map(({ id }) => id);
+  const { lastSeq, newIds } = await openBatch(tx.db).execute({ userId, ids }).then(one);
+  const unseen = new Set(newIds);
   const refusals = new Map<string, ErrorCode>();
+  let syncSeq = lastSeq;
 
   for (const [index, { id, work }] of items.entries()) {
     if (!unseen.delete(id)) continue;
     try {
       if (!work) throw new Failure('work_malformed');
-      await perform(tx, work, {
-        id,
-        userId: user.id,
-        seq: ++syncSeq,
-        at: times[index] ?? tx.now(),
-      });
+      await perform(tx, work, { id, userId, seq: ++syncSeq, at: times[index] ?? tx.now() });
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
       refusals.set(id, error.code);
@@ -79,14 +114,11 @@ export async function push(
   if (refusals.size > 0) {
     await tx.db
       .delete(syncReceipts)
-      .where(and(eq(syncReceipts.userId, user.id), inArray(syncReceipts.id, [...refusals.keys()])));
+      .where(and(eq(syncReceipts.userId, userId), inArray(syncReceipts.id, [...refusals.keys()])));
   }
-  await tx.db
-    .update(sessions)
-    .set({ workedAt: times.at(-1) })
-    .where(eq(sessions.id, session.id));
+  const progress = { userId, syncSeq, sessionId: session.id, workedAt: times.at(-1) };
   return {
-    user: await updateUser(tx, user.id, { syncSeq }),
-    results: items.map(({ id }) => ({ id, refusal: refusals.get(id) })),
+    user: await closeBatch(tx.db).execute(progress).then(one),
+    results: ids.map(id => ({ id, refusal: refusals.get(id) })),
   };
 }

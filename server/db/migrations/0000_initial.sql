@@ -261,6 +261,13 @@ CREATE TABLE "articles" (
 	"en" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "offer_counts" (
+	"sector" text NOT NULL,
+	"deadline" date NOT NULL,
+	"offers" integer NOT NULL,
+	CONSTRAINT "offer_counts_sector_deadline_pk" PRIMARY KEY("sector","deadline")
+);
+--> statement-breakpoint
 CREATE TABLE "path_steps" (
 	"id" text NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -589,6 +596,7 @@ CREATE INDEX "unlocks_user_id_seq_index" ON "unlocks" USING btree ("user_id","se
 CREATE INDEX "earning_txns_user_id_index" ON "earning_txns" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_id_index" ON "referrals" USING btree ("referrer_id","id");--> statement-breakpoint
 CREATE INDEX "used_contacts_user_id_index" ON "used_contacts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "used_contacts_expires_at_index" ON "used_contacts" USING btree ("expires_at") WHERE "used_contacts"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "withdrawals_user_id_number_index" ON "withdrawals" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "withdrawals_msisdn_index" ON "withdrawals" USING btree ("msisdn");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_withdrawal" ON "withdrawals" USING btree ("user_id") WHERE status in ('requested', 'processing');--> statement-breakpoint
@@ -599,7 +607,8 @@ CREATE INDEX "files_discard_at_index" ON "files" USING btree ("discard_at") WHER
 CREATE INDEX "articles_number_index" ON "articles" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "articles_type_number_index" ON "articles" USING btree ("type","number");--> statement-breakpoint
 CREATE INDEX "articles_words_index" ON "articles" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "articles_sector_deadline_index" ON "articles" USING btree ("sector","deadline") WHERE not withdrawn;--> statement-breakpoint
+CREATE INDEX "articles_sector_type_number_index" ON "articles" USING btree ("sector","type","number");--> statement-breakpoint
+CREATE INDEX "articles_country_type_number_sector_index" ON "articles" USING btree ("country","type","number","sector");--> statement-breakpoint
 CREATE INDEX "guides" ON "articles" USING btree ("id") WHERE "articles"."deadline" is null;--> statement-breakpoint
 CREATE INDEX "path_steps_user_id_seq_index" ON "path_steps" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "saved_items_user_id_seq_index" ON "saved_items" USING btree ("user_id","seq");--> statement-breakpoint

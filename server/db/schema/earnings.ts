@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -61,7 +61,10 @@ export const usedContacts = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: instant(),
   },
-  table => [index().on(table.userId)],
+  table => [
+    index().on(table.userId),
+    index().on(table.expiresAt).where(isNotNull(table.expiresAt)),
+  ],
 );
 
 export const isOpenWithdrawal = sql`status in ('requested', 'processing')`;

@@ -1,12 +1,14 @@
-import { isNull, sql } from 'drizzle-orm';
+import { isNull } from 'drizzle-orm';
 import {
   boolean,
   customType,
   date,
   doublePrecision,
   index,
+  integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
 import type { OpportunityDetail, Track } from '../../../contract/api/guidance';
@@ -41,11 +43,17 @@ export const articles = pgTable(
     index().on(table.number),
     index().on(table.type, table.number),
     index().using('gin', table.words).with({ fastupdate: false }),
-    index()
-      .on(table.sector, table.deadline)
-      .where(sql`not withdrawn`),
+    index().on(table.sector, table.type, table.number),
+    index().on(table.country, table.type, table.number, table.sector),
     index('guides').on(table.id).where(isNull(table.deadline)),
   ],
+);
+
+/** How many offers end on each day, leaving out withdrawn ones. A trigger on `articles` keeps it. */
+export const offerCounts = pgTable(
+  'offer_counts',
+  { sector: text().notNull(), deadline: date().notNull(), offers: integer().notNull() },
+  table => [primaryKey({ columns: [table.sector, table.deadline] })],
 );
 
 export const sectors = pgTable('sectors', {
