@@ -1,4 +1,4 @@
-import { familyRoutes } from '../../contract/api/family';
+import type { familyRoutes } from '../../contract/api/family';
 import { sendCode } from '../accounts/codeDelivery';
 import { lockUser } from '../accounts/users';
 import { inTransaction } from '../context';

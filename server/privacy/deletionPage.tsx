@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import type { Hono } from 'hono';
 import { typedCode, typedContact } from '../../contract/api/accounts';
 import { optionalText } from '../../contract/api/fields';
 import { Failure } from '../../contract/errors';

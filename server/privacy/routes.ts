@@ -1,5 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
-import { privacyRoutes } from '../../contract/api/privacy';
+import type { privacyRoutes } from '../../contract/api/privacy';
 import { limits } from '../../contract/limits';
 import { withCode } from '../accounts/codes';
 import { parseContact } from '../accounts/contact';

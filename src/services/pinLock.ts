@@ -5,8 +5,8 @@ import { HOUR, SECOND } from '../../contract/time';
 import type { Clock } from '../device/clock';
 import type { Keychain } from '../device/storage';
 import { FORMAT } from '../offline/localStore';
-import { Replica } from '../offline/replica';
-import { Api } from './api';
+import type { Replica } from '../offline/replica';
+import type { Api } from './api';
 
 interface Remembered {
   pinId: string;

@@ -1,6 +1,6 @@
 import type { Device } from '../device';
-import { Account } from './account';
-import { Phone } from './phone';
+import type { Account } from './account';
+import type { Phone } from './phone';
 
 export async function deleteAccount(phone: Phone, account: Account): Promise<void> {
   await account.api.call('DELETE /me', {});
