@@ -7,12 +7,12 @@ export function useForeground(onReturn: (awayMs: number) => void): void {
   const { clock } = usePhone();
   const returned = useEffectEvent(onReturn);
   useEffect(() => {
-    let leftAt: number | undefined;
+    let left: { at: number; ticks: number } | undefined;
     const subscription = AppState.addEventListener('change', state => {
-      if (state === 'background') leftAt = clock.now();
-      if (state !== 'active' || leftAt === undefined) return;
-      returned(Math.abs(clock.now() - leftAt));
-      leftAt = undefined;
+      if (state === 'background') left = { at: clock.now(), ticks: clock.ticks() };
+      if (state !== 'active' || !left) return;
+      returned(Math.max(Math.abs(clock.now() - left.at), clock.ticks() - left.ticks));
+      left = undefined;
     });
     return () => subscription.remove();
   }, [clock]);

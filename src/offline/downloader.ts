@@ -75,10 +75,8 @@ export class Downloader {
 
   private async fetchText(id: string, listEarly: boolean): Promise<Download> {
     const { api, library, userId } = this.parts;
-    const saved = await library.saveText(
-      await api.call('GET /modules/:id/pack', { params: { id } }),
-    );
-    const download = { ...saved, holders: [...new Set([...saved.holders, userId])] };
+    const pack = await api.call('GET /modules/:id/pack', { params: { id } });
+    const download = await library.saveText(pack, userId);
     if (listEarly) await library.list(download);
     return download;
   }

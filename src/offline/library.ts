@@ -10,6 +10,7 @@ import type {
 import { Failure } from '../../contract/errors';
 import { moduleIdOf, outlineOf } from '../../contract/rules/outline';
 import type { Files } from '../device/files';
+import { takingTurns } from '../utils/takingTurns';
 import { FORMAT, type LocalStore } from './localStore';
 
 /** A module whose text is on the phone. */
@@ -52,6 +53,7 @@ export function mediaPath(moduleId: string, key?: string): string {
 /** The modules on this phone, stored once for everyone who uses it. */
 export class Library {
   readonly state = createStore<Record<string, Download>>(() => ({}));
+  private readonly inTurn = takingTurns();
 
   constructor(
     private readonly store: LocalStore,
@@ -66,19 +68,19 @@ export class Library {
   }
 
   /** Older versions stay beside it, for the quizzes that were begun or taken on them. */
-  async saveText(pack: Pack): Promise<Download> {
+  async saveText(pack: Pack, userId: string): Promise<Download> {
     const { module, media, maths } = pack;
     const parts = [...pack.lessons, ...pack.quizzes].map(part => [part.id, part] as const);
     await this.version(module.id, module.version).set({
       ...Object.fromEntries(parts),
       material: { module, media, maths },
     });
-    const holders = this.state.getState()[module.id]?.holders ?? [];
+
     return {
       ...outlineOf(pack),
       module,
       media,
-      holders,
+      holders: [userId],
       items: pack.quizzes.flatMap(quiz =>
         quiz.questions.map(({ id, parentId }) => ({ id, parentId })),
       ),
@@ -87,8 +89,15 @@ export class Library {
     };
   }
 
-  /** Makes a saved version the one that opens. */
-  async list(download: Download): Promise<void> {
+  /** Makes a saved version the one that opens, for its earlier holders too. */
+  list(download: Download): Promise<void> {
+    return this.inTurn(() => {
+      const earlier = this.state.getState()[download.module.id]?.holders ?? [];
+      return this.index({ ...download, holders: [...new Set([...earlier, ...download.holders])] });
+    });
+  }
+
+  private async index(download: Download): Promise<void> {
     await this.store.within('index').set({ [download.module.id]: download });
     this.state.setState({ [download.module.id]: download });
   }
@@ -119,7 +128,7 @@ export class Library {
       const holders = download.holders.filter(holder => holder !== userId);
       if (holders.length === 0 && download.module.creditCost > 0)
         await this.remove(download.module.id);
-      else if (holders.length < download.holders.length) await this.list({ ...download, holders });
+      else if (holders.length < download.holders.length) await this.index({ ...download, holders });
     }
   }
 

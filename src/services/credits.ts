@@ -1,6 +1,6 @@
 import { hasCode } from '../../contract/errors';
 import type { Billing, StorePurchase } from '../device/billing';
-import { Account } from './account';
+import type { Account } from './account';
 import { withRequestId } from './requestId';
 
 export async function unlockModule(

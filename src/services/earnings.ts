@@ -1,5 +1,5 @@
 import type { WithdrawalRequest } from '../../contract/api/earnings';
-import { Account } from './account';
+import type { Account } from './account';
 import { withRequestId } from './requestId';
 
 export async function withdraw(

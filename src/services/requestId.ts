@@ -1,6 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { Failure, isPassing } from '../../contract/errors';
-import { Account } from './account';
+import type { Account } from './account';
 
 /**
  * Sends a request that moves money. Its id is saved first and kept until the server gives a

@@ -19,9 +19,9 @@ test('Acceptance 1: New account', async () => {
   await phone.tap(/^Extra time/, 'switch');
   await phone.tap('Finish');
 
-  await phone.see('Hello, Awa');
+  await phone.control('Profile and class · Awa · 3e').waitFor();
   await phone.see('Open the catalogue');
-  expect(await phone.text('Continue learning').count()).toBe(0);
+  expect(await phone.text(/Continue learning|Today’s revision|Upcoming exams/).count()).toBe(0);
   await expect
     .poll(() => server.sql('select * from users where phone = $1', '+22671482093'))
     .toMatchObject([
@@ -60,7 +60,7 @@ test('A sign-in lasts through a restart offline, and so does a sign-out', async 
   const phone = await phones.of(await server.signUp());
   await phone.goOffline();
   await phone.restart();
-  await phone.see('Hello, Awa');
+  await phone.control('Profile and class · Awa · 3e').waitFor();
 
   await phone.tab('Me');
   await phone.tap('Sign out');

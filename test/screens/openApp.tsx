@@ -44,6 +44,6 @@ export function openApp() {
 export async function openHome() {
   const app = openApp();
   await signIn();
-  await see('Hello, Awa');
+  await see('Open the catalogue');
   return app;
 }

@@ -32,7 +32,7 @@ test('Signing in without the server says "Needs connection", and works once it i
 
   server.reachable = true;
   await signIn();
-  await see('Hello, Awa');
+  await see('Open the catalogue');
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
@@ -42,7 +42,7 @@ test('A wrong code gives the reason, and the whole message can then be pasted', 
   await type('Six-digit code', '000000');
   await see(/This code is wrong/);
   await type('Six-digit code', `${CODE} is your Lonsira code. It expires in 10 minutes.`);
-  await see('Hello, Awa');
+  await see('Open the catalogue');
 });
 
 test('An expired code gives the reason, and a resend is offered after 60 seconds', async () => {
