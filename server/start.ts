@@ -3,11 +3,12 @@ import type { Hono } from 'hono';
 import { LRUCache } from 'lru-cache';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { Server as Listener, type AddressInfo } from 'node:net';
 import { SECOND } from '../contract/time';
 import { serveSockets } from './chat/sockets';
 import type { Context } from './context';
 import type { Database } from './db/connect';
+import { discardUnreadBody } from './http/bodies';
 import type { HttpEnv } from './http/request';
 import { openLive } from './live';
 import { createLatency } from './metrics';
@@ -20,8 +21,8 @@ export interface ServerParts extends Pick<Context, 'settings' | 'gateways' | 'no
 export interface RunningServer {
   ctx: Context;
   port: number;
-  /** Stops taking requests, and waits for those under way. */
-  stop(): Promise<void>;
+  /** Stops taking connections, and waits for requests under way. Idle ones get `lingerMs` more. */
+  stop(lingerMs?: number): Promise<void>;
 }
 
 const GRACE_MS = 25 * SECOND;
@@ -43,8 +44,9 @@ export async function startServer({
   // A new connection costs seconds on 2G, so idle ones are kept for longer than proxies keep theirs.
   const server = createServer(
     { keepAliveTimeout: 130 * SECOND },
-    getRequestListener(createApp(ctx).fetch),
-  );
+    // The adapter's own clean-up cuts a connection that its reply has just promised to keep.
+    getRequestListener(createApp(ctx).fetch, { autoCleanupIncoming: false }),
+  ).on('request', discardUnreadBody);
   live.attach(server);
   serveSockets(ctx);
   await once(server.listen(ctx.settings.PORT, ctx.settings.HOST), 'listening');
@@ -52,10 +54,12 @@ export async function startServer({
   return {
     ctx,
     port: (server.address() as AddressInfo).port,
-    async stop() {
-      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    async stop(lingerMs = 50) {
+      server.prependListener('request', (_, reply) => reply.setHeader('connection', 'close'));
+      const sweep = setInterval(() => server.closeIdleConnections(), lingerMs);
       const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-      const closed = new Promise(resolve => server.close(resolve));
+      // HTTP's own `close` cuts idle connections at once, just as a proxy may be sending on one.
+      const closed = new Promise(resolve => Listener.prototype.close.call(server, resolve));
       // Phones take this for a lost connection, and reconnect to another process.
       live.engine.close();
       await closed;

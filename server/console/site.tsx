@@ -6,7 +6,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import { Failure } from '../../contract/errors';
 import { languages, type Language } from '../../contract/schooling';
 import type { Context } from '../context';
-import { limitBody } from '../http/bodies';
+import { readPageForm } from '../http/bodies';
 import { asFailure, statusOf, wordingOf } from '../http/errors';
 import type { ConsoleEnv } from './desk';
 import { show } from './ui/layout';
@@ -37,7 +37,7 @@ export function createSite(ctx: Context): Hono<ConsoleEnv> {
         },
       }),
       csrf(),
-      limitBody,
+      readPageForm,
     )
     .onError((error, visit) => {
       const { language, say, requestId } = visit.var;

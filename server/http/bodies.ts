@@ -1,5 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { Failure } from '../../contract/errors';
 import { limits } from '../../contract/limits';
 import type { Http } from './request';
@@ -15,7 +16,7 @@ function limitTo(bytes: number, allowance: number = 0): MiddlewareHandler {
   });
 }
 
-export const limitBody = limitTo(limits.jsonBytes);
+const limitBody = limitTo(limits.jsonBytes);
 const limitUpload = limitTo(limits.uploadBytes, MULTIPART_OVERHEAD);
 
 async function readBody(
@@ -40,4 +41,15 @@ export function readJson(http: Http): Promise<unknown> {
 
 export function readForm(http: Http): Promise<unknown> {
   return readBody(http, limitUpload, 'a whole form', () => http.req.parseBody());
+}
+
+/** Reads a web page's form ahead of its handler, for which `parseBody` then can't fail. */
+export const readPageForm: MiddlewareHandler = async (http, next) => {
+  await readBody(http, limitBody, 'a whole form', () => http.req.parseBody());
+  await next();
+};
+
+/** After an early refusal, lets the caller finish sending, so that it hears why and can ask again. */
+export function discardUnreadBody(request: IncomingMessage, reply: ServerResponse): void {
+  reply.once('finish', () => request.removeAllListeners('data').resume());
 }
