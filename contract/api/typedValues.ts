@@ -34,7 +34,9 @@ export const calendarDay = z
       context.addIssue(`"${typed}" could be day or month first: write it as YYYY-MM-DD`);
     return `${third}-${month}-${day}`;
   })
-  .pipe(z.iso.date('Expected a date, as YYYY-MM-DD').regex(/^2/, 'Expected a year from 2000 on'));
+  .pipe(
+    z.iso.date('Expected a date, as YYYY-MM-DD').regex(/^2/, 'Expected a year from 2000 to 2999'),
+  );
 
 /** One of a few words, in any case and with or without accents. */
 export function oneOf<Value extends string>(

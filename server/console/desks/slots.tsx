@@ -21,7 +21,10 @@ import { show } from '../ui/layout';
 
 const newSlot = {
   moduleId: contentId,
-  startsAt: z.iso.datetime({ offset: true }).transform(written => new Date(written)),
+  startsAt: z.iso
+    .datetime({ offset: true })
+    .regex(/^2/, 'Expected a year from 2000 to 2999')
+    .transform(written => new Date(written)),
   minutes: z.coerce.number().int().min(15).max(180),
 };
 
