@@ -27,7 +27,7 @@ async function outcomeOf(route, form, caller) {
   // The only photo that is asked for is hers, and her school has records of her alone.
   const read = signsOfOwnerIn(text, 'content-type,image/jpeg');
   const written = signsOfOwnerIn(altered, `"school_id":"${world.callers.school.schoolId}`);
-  const isNews = sign => !JSON.stringify(request).includes(sign);
+  const isNews = sign => !JSON.stringify([request, caller.linkId]).includes(sign);
   return `${status}${read.some(isNews) ? 'r' : ''}${written.length > 0 ? 'w' : ''}`;
 }
 

@@ -45,6 +45,7 @@ export function apiRequests(world, caller) {
     'POST /auth/request-code': { body: { identifier } },
     'POST /auth/verify': { body: { identifier, code } },
     'POST /auth/refresh': { body: { refreshToken: caller.refreshToken ?? owner.accessToken } },
+    'POST /auth/deleted': { body: { ids: [owner.id] } },
     'PATCH /me': { body: { grade: 8, a11y: { audio: true } } },
     'PUT /me/contact': { body: { identifier, code } },
     'DELETE /me/sessions/:id': { id: owned.session },

@@ -76,7 +76,7 @@ async function attendSchool({ owned, callers: { owner, parent, revoked, school }
   await school.sendRecords({ studentNumber, name: MARK });
   await school.send('report-cards', reportCard({ studentNumber, remark: MARK, fileKey }));
   owned.schoolLink = (await school.linkPupil(owner, studentNumber)).id;
-  owned.parentLink = (await school.linkParent(parent, studentNumber)).id;
+  owned.parentLink = parent.linkId = (await school.linkParent(parent, studentNumber)).id;
   revoked.invitation = await school.invitation(studentNumber);
   const { id } = await revoked.call('POST /children', revoked.invitation);
   for (const viewer of [owner, parent, revoked]) viewer.fileUrl = await signedUrl(viewer, fileKey);
