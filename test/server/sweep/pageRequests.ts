@@ -14,7 +14,7 @@ export function pageRequests({ owned, callers, payout, offer, offerId, nextWeek 
   return {
     'GET /delete-account': { query: { sentTo: 'awa@ecole.example', done: '' } },
     'POST /delete-account': { form: { identifier, country: 'BF' } },
-    'POST /delete-account/confirm': { form: { identifier, code } },
+    'POST /delete-account/confirm': { form: { identifier, code, pin: '' } },
 
     'GET /console/sign-in': { query: { email: admin.email } },
     'POST /console/sign-in': { form: { email: admin.email } },
