@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
 import App from '../../App';
 import type { PhoneParts } from '../../src/services/phone';
 
@@ -29,23 +29,24 @@ export default function DevApp(parts: PhoneParts): ReactNode {
   return (
     <View style={styles.phone}>
       <App {...parts} />
-      {message ? (
-        <Text
-          style={styles.notification}
-          onPress={() => setMessage(undefined)}
-        >{`Dev outbox\n${message}`}</Text>
-      ) : null}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.dock]}>
+        {message ? (
+          <Text
+            style={styles.notification}
+            onPress={() => setMessage(undefined)}
+          >{`Dev outbox\n${message}`}</Text>
+        ) : null}
+      </KeyboardAvoidingView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   phone: { flex: 1 },
+  dock: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   notification: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    bottom: 96,
+    marginHorizontal: 12,
+    marginBottom: 96,
     padding: 16,
     borderRadius: 16,
     fontSize: 16,
