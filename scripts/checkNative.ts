@@ -52,5 +52,17 @@ function checkCodegen(): void {
   }
 }
 
+/** Gradle reads the version from app.json, but Xcode keeps its own copy. */
+function checkVersion(): void {
+  const { version } = JSON.parse(readFileSync('app.json', 'utf8')) as { version: string };
+  const project = readFileSync('ios/Lonsira.xcodeproj/project.pbxproj', 'utf8');
+  for (const [, copy] of project.matchAll(/MARKETING_VERSION = (.+);/g)) {
+    if (copy !== version)
+      throw new Error(`The version is ${version} in app.json but ${copy} in the iOS project.`);
+  }
+  console.log(`The iOS project has the app's version, ${version}.`);
+}
+
+checkVersion();
 checkAutolinking();
 checkCodegen();
