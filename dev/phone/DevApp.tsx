@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import App from '../../App';
 import type { PhoneParts } from '../../src/services/phone';
 
@@ -26,27 +26,34 @@ export default function DevApp(parts: PhoneParts): ReactNode {
     return () => http.interceptors.response.eject(watcher);
   }, [http]);
 
+  const [keyboardHeight, setKeyboardHeight] = useState(0);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
+      setKeyboardHeight(endCoordinates.height),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <View style={styles.phone}>
       <App {...parts} />
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.dock]}>
-        {message ? (
-          <Text
-            style={styles.notification}
-            onPress={() => setMessage(undefined)}
-          >{`Dev outbox\n${message}`}</Text>
-        ) : null}
-      </KeyboardAvoidingView>
+      {message ? (
+        <Text
+          style={[styles.notification, { marginBottom: keyboardHeight }]}
+          onPress={() => setMessage(undefined)}
+        >{`Dev outbox\n${message}`}</Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   phone: { flex: 1 },
-  dock: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   notification: {
-    marginHorizontal: 12,
-    marginBottom: 96,
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    bottom: 96,
     padding: 16,
     borderRadius: 16,
     fontSize: 16,
