@@ -26,7 +26,7 @@ export default function Navigator({
     <NavigationContainer
       theme={dark ? DarkTheme : DefaultTheme}
       initialState={initialState}
-      documentTitle={{ enabled: false }}
+      documentTitle={{ formatter: (_, route) => `Lonsira · ${route?.name}` }}
     >
       <Stack.Navigator
         screenOptions={{
