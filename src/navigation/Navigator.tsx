@@ -6,6 +6,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { usePhone } from '../hooks/usePhone';
 import { useTheme } from '../theme';
 import type { ScreenProps, StackRoutes } from './routes';
 
@@ -21,7 +25,11 @@ export default function Navigator({
   screens: Screens;
   initialState?: InitialState;
 }): ReactNode {
+  const { t } = useTranslation();
   const { dark, reducedMotion } = useTheme();
+  const { reach } = useStore(usePhone().network);
+  // Said here, since every screen of the stack has a banner.
+  useAnnouncement(reach === 'online' ? undefined : t(`common.network.${reach}`));
   return (
     <NavigationContainer
       theme={dark ? DarkTheme : DefaultTheme}

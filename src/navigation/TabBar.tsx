@@ -12,6 +12,8 @@ import { details } from '../i18n/format';
 import { pageWidth, radius, space, TAB_BAR_HEIGHT, themedStyles, typography } from '../theme';
 import type { TabRoutes } from './routes';
 
+const DISC = 54;
+
 const icons: Record<keyof TabRoutes, IconName> = {
   Learn: 'bookOpen',
   Guidance: 'compass',
@@ -85,12 +87,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.16)',
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: DISC, alignItems: 'center', gap: 2 },
   // Like the systems' own tab bars, it keeps its size when text grows.
   label: { ...typography.tag, maxWidth: 76, lineHeight: 15, letterSpacing: -0.3 },
   disc: {
-    width: 56,
-    height: 56,
+    width: DISC,
+    height: DISC,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Colors } from './colors';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -26,6 +26,15 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+const beyondMetropolis = /[^\s -~«°·»À-ÿŒœ–—‘’“”•…€−]/;
+
+/** A name such as Sɛnami is set whole in the system font, or its ɛ alone would look borrowed. */
+export function fontFor(text: string, variant: TextVariant): TextStyle | undefined {
+  const { fontFamily }: TextStyle = typography[variant];
+  if (!fontFamily || !beyondMetropolis.test(text)) return undefined;
+  return { fontFamily: 'System', fontWeight: fontFamily.endsWith('Bold') ? '700' : '400' };
+}
 
 export interface Theme {
   colors: Colors;

@@ -6,6 +6,12 @@ function showLocalTimes() {
 }
 showLocalTimes();
 
+let typedIn;
+addEventListener('input', event => (typedIn = event.target));
+addEventListener('beforeunload', event => {
+  if (typedIn?.form.method === 'post' && typedIn.value) event.preventDefault();
+});
+
 // Forms are sent in place, so that a refused one keeps what was typed and shows why.
 addEventListener('submit', async event => {
   const form = event.target;
@@ -16,6 +22,7 @@ addEventListener('submit', async event => {
   const body = new URLSearchParams(new FormData(form));
   for (const { name, value } of form.querySelectorAll('[type=datetime-local]')) body.set(name, new Date(value).toJSON());
   const reply = await fetch(form.action, { method: 'POST', body, headers: { accept: 'text/plain' } }).catch(() => undefined);
+  if (reply?.ok && typedIn?.form === form) typedIn = undefined;
   if (reply?.redirected) return location.assign(reply.url);
   const notice = form.querySelector('[role=alert]');
   notice.classList.toggle('success', !!reply?.ok);

@@ -2,11 +2,12 @@ export const consoleStyles = `
 * { box-sizing: border-box }
 body { margin: 0; min-height: 100vh; font: 15px/1.45 system-ui, sans-serif; color: #000;
   background: linear-gradient(#fff176, #fff9c4 160px, #fff 640px) no-repeat }
-a { color: #001f3f }
+main a { display: inline-block; min-width: 44px; margin-block: -12px; padding-block: 12px; color: #001f3f }
+.transcript a { display: block; margin: 0 }
 header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 20px; padding: 8px 24px; background: #001f3f; color: #fff }
 header strong { font-size: 20px; color: #ffd700 }
 nav { display: flex; flex: 1; flex-wrap: wrap; gap: 2px }
-nav a { padding: 11px 10px; border-radius: 8px; color: #fff; font-weight: 600; text-decoration: none }
+nav a { padding: 12px 10px; border-radius: 8px; color: #fff; font-weight: 600; text-decoration: none }
 nav a[aria-current] { background: #ffc107; color: #000 }
 main { display: grid; gap: 16px; max-width: 1180px; margin: 0 auto; padding: 24px }
 main.narrow { max-width: 460px }
@@ -18,7 +19,7 @@ section { display: grid; align-content: start; gap: 12px; min-width: 0; padding:
 .pile { display: grid; gap: 16px }
 @media (max-width: 800px) { .columns { grid-template-columns: minmax(0, 1fr) } section { overflow-x: auto } }
 table { width: 100%; border-collapse: collapse }
-th, td { padding: 10px 8px; text-align: left; vertical-align: top }
+th, td { padding: 10px 8px; text-align: left; vertical-align: baseline }
 td { border-top: 1px solid #e0e0e0 }
 td form + form { margin-top: 8px }
 th, small, dt { color: #5c5c5c; font-size: 13px }

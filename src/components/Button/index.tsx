@@ -67,7 +67,7 @@ export default function Button({
         variant={compact ? 'smallLabel' : 'label'}
         color={ink}
         centered
-        style={look === 'plain' && !icon && styles.link}
+        style={look === 'plain' && (!icon || stacked) && styles.link}
       >
         {label}
       </Text>

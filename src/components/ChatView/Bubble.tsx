@@ -33,8 +33,9 @@ export default function Bubble({
   const own = author === undefined;
   return (
     <Stack row gap="xs" align="flex-end" justify={own ? 'flex-end' : 'flex-start'}>
-      {official ? <Logo size={32} /> : !own && !stacked && <Avatar name={author} size={32} />}
+      {!own && !stacked && (official ? <Logo size={32} /> : <Avatar name={author} size={32} />)}
       <Stack gap="xs" style={[styles.bubble, own && styles.own]}>
+        {official && stacked && <Logo size={32} />}
         {!own && (
           <Text variant="tag" color="info">
             {author}

@@ -29,6 +29,7 @@ export default function Composer({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors, stacked } = useTheme();
   const online = useOnline();
   const tooLong = text.trim().length > limits.messageLength;
   return (
@@ -46,8 +47,8 @@ export default function Composer({
         )}
         <TextInput
           aria-label={label}
-          placeholder={label}
-          placeholderTextColor={useTheme().colors.muted}
+          placeholder={stacked ? t('chat.write') : label}
+          placeholderTextColor={colors.muted}
           allowFontScaling={false}
           multiline
           numberOfLines={text.length > SHORT_LINE ? 4 : 1}

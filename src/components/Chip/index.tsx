@@ -6,6 +6,8 @@ import Touchable from '../Touchable';
 
 interface Props {
   label: string;
+  /** For screen readers, where the label alone doesn't say what the chip sets. */
+  hint?: string;
   selected?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
@@ -14,6 +16,7 @@ interface Props {
 
 export default function Chip({
   label,
+  hint,
   selected = false,
   role = 'button',
   icon,
@@ -24,6 +27,7 @@ export default function Chip({
   return (
     <Touchable
       role={role}
+      accessibilityHint={hint}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected]}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { radius, typography, useTheme } from '../../theme';
 import Text from '../Text';
@@ -12,10 +13,13 @@ export default function CountBadge({
   count: number;
   style?: ViewStyle;
 }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
     <View
+      role="img"
+      aria-label={t('chat.unread', { count })}
       style={[
         {
           alignSelf: 'flex-start',

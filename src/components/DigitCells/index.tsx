@@ -32,6 +32,8 @@ export default function DigitCells({ label, digits, secret, problem, onFilled }:
         textProps={{ allowFontScaling: false }}
         textInputProps={{
           'aria-label': label,
+          // Keeps VoiceOver off the cells, which only draw the digits.
+          accessibilityViewIsModal: true,
           // A pasted code may come with spaces, or with its whole message.
           maxLength: undefined,
           onChangeText: typed => input.current?.setValue(typed.replace(/\D/g, '')),

@@ -35,13 +35,14 @@ export default function Field({
       )}
       <Stack
         row
+        wrap
         gap="none"
         style={[styles.frame, focused && styles.focused, !!problem && styles.wrong]}
       >
         {leading}
         <TextInput
           aria-label={label}
-          accessibilityHint={hint}
+          accessibilityHint={problem ?? hint}
           allowFontScaling={false}
           placeholderTextColor={useTheme().colors.fieldBorder}
           onFocus={() => setFocused(true)}
@@ -61,7 +62,7 @@ export default function Field({
   );
 }
 
-const useStyles = themedStyles(({ colors, textScale }) => ({
+const useStyles = themedStyles(({ colors, textScale, stacked }) => ({
   frame: {
     borderWidth: 1,
     borderRadius: radius.md,
@@ -72,7 +73,7 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
   wrong: { borderColor: colors.danger },
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: stacked ? '60%' : 0,
     minHeight: 52,
     padding: space.md,
     fontSize: scaledType('reading', textScale).fontSize,

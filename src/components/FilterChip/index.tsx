@@ -25,6 +25,7 @@ export default function FilterChip<Value>({
     <>
       <Chip
         label={chosen?.label ?? label}
+        hint={chosen && label}
         icon="chevronDown"
         selected={!!chosen}
         onPress={() => setOpen(true)}

@@ -18,6 +18,7 @@ export default function MistakeButton({ subjectId }: { subjectId: string }): Rea
   async function report(reason: ReportReason<'content'>): Promise<void> {
     if (note.length > limits.messageLength) throw new Failure('text_too_long');
     await account.queue({ kind: 'mistake', subjectId, reason, note }, []);
+    setNote('');
   }
 
   return (

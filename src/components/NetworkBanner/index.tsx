@@ -17,7 +17,7 @@ export default function NetworkBanner(): ReactNode {
       row
       gap="sm"
       justify="center"
-      aria-live="polite"
+      role="status"
       style={{
         paddingHorizontal: space.lg,
         paddingVertical: space.xs,

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import type { IconName } from '../Icon';
 import IconDisc from '../IconDisc';
+import { useContentLanguage } from '../RichText/material';
 import Stack from '../Stack';
 import Text from '../Text';
 import Tick from '../Tick';
@@ -33,11 +34,13 @@ export default function OptionCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors, stacked } = useTheme();
+  const language = useContentLanguage();
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       aria-label={children ? label : undefined}
+      accessibilityLanguage={children ? language : undefined}
       disabled={disabled}
       onPress={() => onPress()}
       style={[

@@ -5,7 +5,7 @@ import { scaledType, useTheme } from '../../theme';
 import Text from '../Text';
 import FormulaView from './FormulaView';
 import { LiftedContext } from './lifted';
-import { MaterialContext, useSpoken } from './material';
+import { useContentLanguage, useSpoken } from './material';
 import { runsOf, wordsOf, type Run } from './runs';
 
 export default function Paragraph({
@@ -17,7 +17,7 @@ export default function Paragraph({
 }): ReactNode {
   const { colors, textScale } = useTheme();
   const spoken = useSpoken();
-  const language = use(MaterialContext)?.module.language;
+  const language = useContentLanguage();
   const within = (type: string): boolean => parents.some(parent => parent.type.startsWith(type));
   const variant = within('heading') ? 'readingTitle' : within('table') ? 'message' : 'reading';
   const runs = runsOf(node, use(LiftedContext), within('thead') ? styles.bold : {});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
 import type { Tone } from '../../theme/colors';
@@ -8,7 +8,7 @@ import Stack from '../Stack';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   detail?: string | null;
   icon?: IconName;
@@ -31,6 +31,7 @@ export default function Row({
   value,
   action,
   onPress,
+  children,
 }: Props): ReactNode {
   const { stacked } = useTheme();
   const Frame = onPress ? Touchable : View;
@@ -38,19 +39,21 @@ export default function Row({
     <Stack row="ifRoom" gap="none">
       <Frame
         {...(onPress && { onPress: () => onPress() })}
-        style={[styles.main, !stacked && styles.wide]}
+        accessible
+        style={[styles.main, stacked ? styles.tight : styles.wide]}
       >
         {!stacked &&
           (leading ??
             (icon && (tone ? <IconDisc icon={icon} tone={tone} /> : <Icon name={icon} />)))}
         <Stack grow gap="none">
-          <Text variant="label">{title}</Text>
+          <Text variant={stacked ? 'smallLabel' : 'label'}>{title}</Text>
           {detail ? (
             <Text variant="caption" color="muted">
               {detail}
             </Text>
           ) : null}
           {stacked && value}
+          {children ? <View style={styles.extra}>{children}</View> : null}
         </Stack>
         {!stacked && value ? <View>{value}</View> : null}
         {onPress && !action && <Icon name="chevronRight" color="muted" size={18} />}
@@ -70,5 +73,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   wide: { flex: 1 },
-  action: { flexDirection: 'row', justifyContent: 'flex-end', padding: space.sm, paddingLeft: 0 },
+  tight: { gap: space.xs, paddingHorizontal: space.md },
+  extra: { marginTop: space.sm },
+  action: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    paddingVertical: space.sm,
+    paddingRight: space.md,
+  },
 });

@@ -4,10 +4,13 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { pageWidth, space, themedStyles } from '../../theme';
+import { pageWidth, scaledType, space, themedStyles, useTheme } from '../../theme';
 import IconButton from '../IconButton';
 import Stack from '../Stack';
 import Text from '../Text';
+
+// The header never scrolls away, so it leaves the largest text to the content.
+const LARGEST_SCALE = 1.5;
 
 export interface HeaderProps {
   /** Text, or a control that takes its place. */
@@ -21,6 +24,11 @@ export default function Header({ title, actions, onBack }: HeaderProps): ReactNo
   const styles = useStyles();
   const navigation = useNavigation();
   const inTab = use(BottomTabBarHeightContext) !== undefined;
+  const variant = inTab ? 'title' : 'heading';
+  const { fontSize, lineHeight } = scaledType(
+    variant,
+    Math.min(useTheme().textScale, LARGEST_SCALE),
+  );
   const goBack = onBack ?? (!inTab && navigation.canGoBack() ? navigation.goBack : undefined);
   return (
     <View style={[{ paddingTop: useSafeAreaInsets().top }, !!title && styles.band]}>
@@ -28,7 +36,12 @@ export default function Header({ title, actions, onBack }: HeaderProps): ReactNo
         {goBack && <IconButton icon="chevronLeft" label={t('common.back')} onPress={goBack} />}
         <Stack grow row>
           {typeof title === 'string' ? (
-            <Text variant={inTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+            <Text
+              variant={variant}
+              role="heading"
+              numberOfLines={2}
+              style={{ fontSize, lineHeight }}
+            >
               {title}
             </Text>
           ) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import Field from '../Field';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -18,7 +18,7 @@ export default function SearchField({ label, value, onChange }: Props): ReactNod
     <Field
       label={label}
       labelHidden
-      placeholder={label}
+      placeholder={useTheme().stacked ? t('guidance.search') : label}
       value={value}
       onChangeText={onChange}
       autoCorrect={false}

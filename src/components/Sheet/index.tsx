@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageWidth, radius, space, themedStyles, useTheme } from '../../theme';
@@ -31,7 +31,10 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
       backdropTransitionInTiming={motionMs}
       useNativeDriver
       useNativeDriverForBackdrop
-      onBackdropPress={onClose}
+      // The library's own backdrop is a nameless stop for screen readers.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
     >
       <KeyboardAvoidingView
@@ -43,7 +46,7 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
           >
-            <Stack row justify="space-between">
+            <Stack row justify="space-between" style={styles.top}>
               <Text variant="heading" role="heading">
                 {title}
               </Text>
@@ -59,6 +62,8 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors, stacked }) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.black },
+  top: { marginRight: -space.md },
   dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     ...pageWidth,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { scaledType, useTheme, type TextVariant } from '../../theme';
+import { fontFor, scaledType, useTheme, type TextVariant } from '../../theme';
 import type { ColorName } from '../../theme/colors';
 
 interface Props extends TextProps {
@@ -23,6 +23,7 @@ export default function Text({
       allowFontScaling={false}
       style={[
         scaledType(variant, textScale),
+        typeof props.children === 'string' && fontFor(props.children, variant),
         { color: colors[color], flexShrink: 1 },
         centered && { textAlign: 'center' },
         style,

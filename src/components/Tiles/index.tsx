@@ -24,7 +24,7 @@ export default function Tiles({ tiles }: { tiles: Tile[] }): ReactNode {
             <View style={[styles.disc, { backgroundColor: ground }]}>
               <Icon name={icon} size={24} color="white" />
             </View>
-            <Text variant="tag" centered>
+            <Text variant="tag" style={styles.label}>
               {label}
             </Text>
           </Card>
@@ -36,15 +36,21 @@ export default function Tiles({ tiles }: { tiles: Tile[] }): ReactNode {
 
 const useStyles = themedStyles(({ stacked, textScale }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: stacked ? '100%' : textScale > 1 ? '50%' : '33.33%', padding: space.xs },
+  cell: {
+    flexGrow: 1,
+    width: stacked ? '100%' : textScale > 1 ? '50%' : '33.33%',
+    padding: space.xs,
+  },
   tile: {
     flexGrow: 1,
+    flexDirection: stacked ? 'row' : 'column',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: stacked ? space.md : space.xs,
     paddingVertical: space.md,
     borderRadius: radius.md,
   },
+  label: { textAlign: stacked ? 'left' : 'center' },
   disc: {
     width: 48,
     height: 48,

@@ -4,6 +4,8 @@ import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-sv
 import { formatNumber } from '../../i18n/format';
 import { typography, useTheme } from '../../theme';
 import Card from '../Card';
+import Row from '../Row';
+import Rows from '../Rows';
 
 export interface ChartPoint {
   label: string;
@@ -23,7 +25,7 @@ export default function TrendChart({
   points: ChartPoint[];
   scale: number;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, stacked } = useTheme();
   const shown = points.slice(-MOST_POINTS).map((point, index, all) => ({
     ...point,
     x: (WIDTH * (index + 0.5)) / all.length,
@@ -35,6 +37,15 @@ export default function TrendChart({
     textAnchor: 'middle',
   } as const;
   const passLine = (TOP + BOTTOM) / 2;
+  // The drawing has no room for large text.
+  if (stacked)
+    return (
+      <Rows>
+        {shown.map(({ x, label, value }) => (
+          <Row key={x} title={`${formatNumber(value)}/${scale}`} detail={label} />
+        ))}
+      </Rows>
+    );
   return (
     <Card>
       <View

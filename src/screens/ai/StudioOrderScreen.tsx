@@ -7,6 +7,7 @@ import { studioCosts } from '../../../contract/studio';
 import Button from '../../components/Button';
 import CostSheet from '../../components/CostSheet';
 import EmptyState from '../../components/EmptyState';
+import LeaveGuard from '../../components/LeaveGuard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
@@ -82,6 +83,7 @@ export default function StudioOrderScreen({
       ) : (
         <TopicFields order={order} onChange={setOrder} />
       )}
+      <LeaveGuard unsaved={!!topic && !generate.busy} />
       {confirming && (
         <CostSheet
           item={details(title, topic)}

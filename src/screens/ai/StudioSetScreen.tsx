@@ -9,6 +9,7 @@ import FlashcardView from '../../components/FlashcardView';
 import Loaded from '../../components/Loaded';
 import Pill from '../../components/Pill';
 import QuizPlayer from '../../components/QuizPlayer';
+import { LanguageContext } from '../../components/RichText/material';
 import ScoreCard from '../../components/ScoreCard';
 import Screen from '../../components/Screen';
 import StepCounter from '../../components/StepCounter';
@@ -91,5 +92,11 @@ function Exercises({ id, title, questions }: StudioSet): ReactNode {
 
 export default function StudioSetScreen({ route }: ScreenProps<'StudioSet'>): ReactNode {
   const set = useRecords('studioSets')[route.params.id];
-  return set && (set.kind === 'flashcards' ? <Flashcards {...set} /> : <Exercises {...set} />);
+  return (
+    set && (
+      <LanguageContext value={set.language}>
+        {set.kind === 'flashcards' ? <Flashcards {...set} /> : <Exercises {...set} />}
+      </LanguageContext>
+    )
+  );
 }

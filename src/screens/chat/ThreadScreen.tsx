@@ -15,7 +15,9 @@ import { narrow } from '../../hooks/queries/loading';
 import { useConversation, useThreads } from '../../hooks/queries/useChat';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft } from '../../hooks/useDraft';
+import { details } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { OutgoingBubble, SentBubble } from './MessageBubble';
 import ReportMessageSheet from './ReportMessageSheet';
@@ -48,7 +50,7 @@ function ThreadComposer({ id, onAttach }: { id: string; onAttach?(): void }): Re
 function OpenThread({ thread: { id, kind, title } }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, chat } = useAccount();
+  const { api, chat, id: myId } = useAccount();
   const conversation = useConversation(id);
   const outgoing = useStore(chat.state, state => state.outgoing);
   const [reporting, setReporting] = useState<Message>();
@@ -61,6 +63,12 @@ function OpenThread({ thread: { id, kind, title } }: { thread: Thread }): ReactN
     ),
   ]);
   const isGroup = kind === 'group';
+  const latest = conversation.data?.at(-1);
+  useAnnouncement(
+    latest && latest.senderId !== myId
+      ? details(latest.senderName, latest.body || t('chat.photo'))
+      : undefined,
+  );
   return (
     <Screen
       plain

@@ -91,6 +91,10 @@ export default function OpportunitiesScreen({
               icon="briefcase"
               title={t('guidance.noOffers')}
               hint={t('guidance.noOffersHint')}
+              action={{
+                label: t('guidance.discoverCareers'),
+                onPress: () => setFilter({ type: 'career' }),
+              }}
             />
           )
         }

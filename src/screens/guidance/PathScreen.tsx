@@ -20,11 +20,12 @@ import { useTracks } from '../../hooks/queries/useGuidance';
 import { showFailure } from '../../hooks/useAction';
 import { usePath } from '../../hooks/usePath';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import StepProgress from './StepProgress';
 
 export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNode {
   const { t } = useTranslation();
+  const { stacked } = useTheme();
   const [path, edit] = usePath();
   const tracks = useTracks().data?.items;
   const [adding, setAdding] = useState(false);
@@ -78,18 +79,18 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
           <Card flush style={{ paddingVertical: space.sm, paddingLeft: space.md }}>
             <Stack row gap="none">
               <Stack grow gap="xs">
+                {trackId && trackId !== path[index - 1]?.trackId && (
+                  <Text variant="tag" color="muted">
+                    {tracks?.find(track => track.id === trackId)?.title}
+                  </Text>
+                )}
                 <CheckRow
                   label={title}
                   checked={done}
                   onChange={checked => edit([{ id, fields: { done: checked } }]).catch(showFailure)}
                 />
-                {trackId && (
-                  <Text variant="tag" color="muted">
-                    {tracks?.find(track => track.id === trackId)?.title}
-                  </Text>
-                )}
               </Stack>
-              {handle}
+              {!stacked && handle}
             </Stack>
             {arranging && (
               <Stack row gap="none" justify="flex-end">

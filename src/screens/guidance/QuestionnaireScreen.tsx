@@ -80,9 +80,7 @@ export default function QuestionnaireScreen({
         <Text variant="smallLabel" color="muted">
           {t('guidance.quiz.wouldYouLike')}
         </Text>
-        <Text variant="readingTitle" aria-live="polite">
-          {t(`guidance.quiz.items.${item.key}`)}
-        </Text>
+        <Text variant="readingTitle">{t(`guidance.quiz.items.${item.key}`)}</Text>
       </Card>
       <Rows>
         {likings.map(({ score, icon }) => (

@@ -21,6 +21,10 @@ export default function SavedScreen({ navigation }: ScreenProps<'Saved'>): React
           icon="bookmark"
           title={t('guidance.saved.none')}
           hint={t('guidance.saved.noneHint')}
+          action={{
+            label: t('guidance.discoverCareers'),
+            onPress: () => navigation.navigate('Sectors'),
+          }}
         />
       ) : (
         <Rows>

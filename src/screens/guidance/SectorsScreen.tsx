@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import Loaded from '../../components/Loaded';
+import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
@@ -41,9 +42,13 @@ export default function SectorsScreen({ navigation }: ScreenProps<'Sectors'>): R
                 icon={sectorIcons[id] ?? 'briefcase'}
                 tone="warning"
                 title={title}
-                detail={`${summary}\n${t('guidance.openOffers', { count: openOffers })}`}
+                detail={summary}
                 onPress={() => open(id)}
-              />
+              >
+                {openOffers > 0 && (
+                  <Pill tone="success" label={t('guidance.openOffers', { count: openOffers })} />
+                )}
+              </Row>
             ))}
           </Rows>
         )}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { examName } from '../../../contract/countries';
 import { trackKinds } from '../../../contract/guidance';
 import { nextCrossroads } from '../../../contract/rules/interests';
 import Chips from '../../components/Chips';
@@ -9,7 +8,7 @@ import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import { useTracks } from '../../hooks/queries/useGuidance';
 import { useUser } from '../../hooks/useAccount';
-import TrackCard from './TrackCard';
+import TrackCard, { afterExam } from './TrackCard';
 
 export default function TracksScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export default function TracksScreen(): ReactNode {
   const [after, setAfter] = useState(nextCrossroads(user));
   const options = (['BEPC', 'BAC'] as const).map(value => ({
     value,
-    label: t('guidance.tracks.after', { exam: examName(value, user.country) }),
+    label: afterExam(value, user.country),
   }));
   return (
     <Screen title={t('guidance.tracks.title')}>

@@ -5,9 +5,10 @@ import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
 import { useAccount, useRecords, useUser } from '../../hooks/useAccount';
 import { useStudiedModuleIds } from '../../hooks/useProgress';
-import { useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import CatalogueEntry from './CatalogueEntry';
 import ContinueLearning from './ContinueLearning';
 import OpenPapers from './OpenPapers';
@@ -33,7 +34,7 @@ export default function HomeScreen(): ReactNode {
   return (
     <Screen
       title={<ProfileSelector />}
-      actions={!stacked && balance}
+      actions={!stacked && <Stack style={{ marginRight: space.sm }}>{balance}</Stack>}
       onRefresh={() =>
         Promise.all([account.sync.run(), account.refresh('GET /exam-dates', 'GET /modules')])
       }

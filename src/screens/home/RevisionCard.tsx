@@ -9,6 +9,7 @@ import Text from '../../components/Text';
 import { usePlan } from '../../hooks/useRevision';
 import { details, formatDuration } from '../../i18n/format';
 import { SECONDS_PER_ITEM } from '../../offline/revision/plan';
+import { useTheme } from '../../theme';
 
 export default function RevisionCard(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,9 @@ export default function RevisionCard(): ReactNode {
   return (
     <Card>
       <Stack row>
-        <IconDisc icon={items.length > 0 ? 'brain' : 'circleCheck'} tone="success" />
+        {!useTheme().stacked && (
+          <IconDisc icon={items.length > 0 ? 'brain' : 'circleCheck'} tone="success" />
+        )}
         <Stack grow gap="none">
           <Text variant="heading" role="heading">
             {t('revision.title')}

@@ -28,6 +28,12 @@ export default function CatalogueFilters({ filter, onChange }: Props): ReactNode
         onChange={grade => onChange({ ...anyLevel, grade })}
       />
       <FilterChip
+        label={t('common.subject')}
+        options={subjects.map(value => ({ value, label: t(`common.subjects.${value}`) }))}
+        value={filter.subject}
+        onChange={subject => onChange({ subject })}
+      />
+      <FilterChip
         label={t('common.exam')}
         options={options.exam}
         value={filter.exam}
@@ -39,12 +45,7 @@ export default function CatalogueFilters({ filter, onChange }: Props): ReactNode
         value={filter.lmdLevel}
         onChange={lmdLevel => onChange({ ...anyLevel, lmdLevel })}
       />
-      <FilterChip
-        label={t('common.subject')}
-        options={subjects.map(value => ({ value, label: t(`common.subjects.${value}`) }))}
-        value={filter.subject}
-        onChange={subject => onChange({ subject })}
-      />
+
       <FilterChip
         label={t('common.language')}
         options={options.language}

@@ -10,6 +10,7 @@ import ProgressBar from '../../components/ProgressBar';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDownload, useDownloadProgress } from '../../hooks/useDownloads';
 import { usePreferences } from '../../hooks/usePhone';
 import { failureText } from '../../i18n';
@@ -34,6 +35,8 @@ export default function DownloadPanel({
   const fetch = useMutation({
     mutationFn: () => (outdated ? downloader.update(moduleId) : downloader.download(moduleId)),
   });
+
+  useAnnouncement(fetch.isSuccess && complete ? t('learning.download.complete') : undefined);
 
   if (progress !== undefined) {
     const stage = t(progress === 0 ? 'learning.download.text' : 'learning.download.figures');

@@ -52,7 +52,7 @@ export default memo(function LessonBody({
       initialNumToRender={2}
       maxToRenderPerBatch={1}
       ListHeaderComponent={
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" accessibilityLanguage={language}>
           {lesson.title}
         </Text>
       }

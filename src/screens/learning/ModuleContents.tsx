@@ -11,7 +11,7 @@ import Section from '../../components/Section';
 import type { ModuleOutline } from '../../hooks/queries/useModules';
 import { useRecords } from '../../hooks/useAccount';
 import { useAttempts, useLessonProgress } from '../../hooks/useProgress';
-import { details, formatDuration } from '../../i18n/format';
+import PaperOverview from './PaperOverview';
 
 export default function ModuleContents({
   outline,
@@ -63,15 +63,9 @@ export default function ModuleContents({
   return (
     <Section
       title={t(paper ? 'exam.title' : 'learning.contents')}
-      hint={
-        paper?.minutes
-          ? details(
-              t('learning.questions', { count: paper.questionCount }),
-              formatDuration(paper.minutes * 60),
-            )
-          : t('learning.lessonsDone', { count: done, total: lessons.length })
-      }
+      hint={paper ? undefined : t('learning.lessonsDone', { count: done, total: lessons.length })}
     >
+      {paper && <PaperOverview {...paper} />}
       {lessons.map((lesson, index) => (
         <Rows key={lesson.id}>
           {lessonRow(lesson, index)}

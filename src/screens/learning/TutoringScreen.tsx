@@ -18,6 +18,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { details, formatDay, formatDuration, formatTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme';
 
 function SlotCard({ id, tutorName, startsAt, minutes, booked }: Slot): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ function SlotCard({ id, tutorName, startsAt, minutes, booked }: Slot): ReactNode
   return (
     <Card look={booked ? 'cream' : 'white'}>
       <Stack row>
-        <Avatar name={tutorName} size={48} />
+        {!useTheme().stacked && <Avatar name={tutorName} size={48} />}
         <Stack grow gap="xs">
           <Text variant="label">{tutorName}</Text>
           <Text variant="caption">{when}</Text>
@@ -48,7 +49,7 @@ function SlotCard({ id, tutorName, startsAt, minutes, booked }: Slot): ReactNode
       </Stack>
       <Button
         small
-        look={booked ? 'strong' : 'primary'}
+        look={booked ? 'strong' : 'outline'}
         label={t(booked ? 'chat.tutoring.write' : 'chat.tutoring.book')}
         busy={book.busy}
         onPress={book.run}

@@ -14,6 +14,7 @@ import type { StoreProduct } from '../../device/billing';
 import { useLocalQuery } from '../../hooks/queries/useApiQuery';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline, usePhone } from '../../hooks/usePhone';
 import type { ScreenProps } from '../../navigation/routes';
 import { redeemPurchase } from '../../services/credits';
@@ -50,6 +51,9 @@ export default function BuyCreditsScreen({ navigation }: ScreenProps<'BuyCredits
     inBackground(account.refresh('GET /credits/history'));
     navigation.goBack();
   }, 'inline');
+
+  const news = outcome && t(`money.buy.${outcome}`);
+  useAnnouncement(news);
 
   const label = !online
     ? t('errors.offline')
@@ -92,7 +96,7 @@ export default function BuyCreditsScreen({ navigation }: ScreenProps<'BuyCredits
           )
         }
       </Loaded>
-      <Notice message={outcome && t(`money.buy.${outcome}`)} />
+      <Notice message={news} />
       <Notice tone="danger" message={buy.problem} />
     </Screen>
   );

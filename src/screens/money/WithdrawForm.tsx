@@ -13,6 +13,7 @@ import { walletsIn, type Wallet } from '../../../contract/wallets';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import Field from '../../components/Field';
+import LeaveGuard from '../../components/LeaveGuard';
 import OptionCard from '../../components/OptionCard';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
@@ -90,6 +91,7 @@ export default function WithdrawForm({ country, currency, earnings, latestId }: 
         disabled={!wallet || !msisdn.trim() || !typedAmount.trim()}
         onPress={review.run}
       />
+      <LeaveGuard unsaved={typedAmount !== ''} />
       {wallet && amount !== undefined && (
         <ConfirmSheet
           title={t('money.withdraw.check')}

@@ -8,6 +8,7 @@ import Listen from '../../components/Listen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { details, formatNumber } from '../../i18n/format';
+import { useTheme } from '../../theme';
 import Portrait from './Portrait';
 import { formatMark, standing } from './terms';
 
@@ -27,6 +28,7 @@ export default function ChildSummary({
   onPress?(): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { stacked } = useTheme();
   const latest = standing(records.reportCards);
   const trend = latest?.trend ?? 'first';
   const { absent } = records.attendance;
@@ -40,15 +42,15 @@ export default function ChildSummary({
   return (
     <Stack gap="sm">
       <Card onPress={onPress}>
-        <Stack row>
+        <Stack row="ifRoom">
           <Portrait name={name} photoKey={records.card?.photoKey} size={64} keep={false} />
-          <Stack grow gap="none">
+          <Stack gap="none" grow={!stacked}>
             <Text variant="heading">{name}</Text>
             <Text variant="caption" color="muted">
               {details(records.card?.className, schoolName)}
             </Text>
           </Stack>
-          {onPress && <Icon name="chevronRight" color="muted" />}
+          {onPress && !stacked && <Icon name="chevronRight" color="muted" />}
         </Stack>
         <Figures
           figures={[

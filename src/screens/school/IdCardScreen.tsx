@@ -16,7 +16,7 @@ import { useSchoolLink } from '../../hooks/queries/useSchool';
 import { usePhone } from '../../hooks/usePhone';
 import { details, formatDate } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useTheme } from '../../theme';
 import Portrait from './Portrait';
 
 function IdCard({ link, card }: { link: SchoolLink; card: StudentCard }): ReactNode {
@@ -26,7 +26,7 @@ function IdCard({ link, card }: { link: SchoolLink; card: StudentCard }): ReactN
   return (
     <Card look="cream" flush>
       <Stack row style={styles.band}>
-        <Icon name="school" size={32} color="gold" />
+        {!useTheme().stacked && <Icon name="school" size={32} color="gold" />}
         <Stack grow gap="none">
           <Text variant="heading" role="heading" color="white">
             {link.schoolName}
@@ -42,12 +42,6 @@ function IdCard({ link, card }: { link: SchoolLink; card: StudentCard }): ReactN
           <Stack gap="xs" style={styles.identity}>
             <Text variant="readingTitle">{card.name}</Text>
             <Text variant="caption">{details(t('common.grade'), card.className)}</Text>
-            <Pill
-              tone={expired ? 'danger' : 'success'}
-              label={t(expired ? 'school.card.expired' : 'school.card.valid', {
-                date: formatDate(card.validUntil),
-              })}
-            />
           </Stack>
         </Stack>
         <Stack gap="xs" align="center">
@@ -60,6 +54,14 @@ function IdCard({ link, card }: { link: SchoolLink; card: StudentCard }): ReactN
           <Text variant="heading" selectable>
             {link.studentNumber}
           </Text>
+        </Stack>
+        <Stack row justify="center">
+          <Pill
+            tone={expired ? 'danger' : 'success'}
+            label={t(expired ? 'school.card.expired' : 'school.card.valid', {
+              date: formatDate(card.validUntil),
+            })}
+          />
         </Stack>
       </Stack>
     </Card>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
+import LeaveGuard from '../../components/LeaveGuard';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
@@ -62,6 +63,7 @@ export default function TwoCodesForm({
         onChangeText={setSecond}
         problem={aboutSchool ? undefined : submit.problem}
       />
+      <LeaveGuard unsaved={!submit.busy && (schoolCode !== initial[0] || second !== initial[1])} />
     </Screen>
   );
 }
