@@ -19,7 +19,6 @@ export default function CorrectionList({ header, questions, choices }: Props): R
   return (
     <FlatList
       {...useScrollProps('lg')}
-      tabIndex={0}
       data={questions}
       initialNumToRender={2}
       maxToRenderPerBatch={2}

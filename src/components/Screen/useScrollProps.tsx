@@ -14,6 +14,7 @@ export function useScrollProps(
   const { bottom } = useSafeAreaInsets();
   const refresh = useAction(async () => onRefresh?.());
   return {
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       ...pageWidth,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import LeaveGuard from '../../components/LeaveGuard';
 import LevelFields from '../../components/ProfileFields/LevelFields';
 import { isName } from '../../components/ProfileFields/NameField';
 import PersonFields from '../../components/ProfileFields/PersonFields';
@@ -46,6 +47,7 @@ export default function AddProfileScreen({ navigation }: ScreenProps<'AddProfile
         country={country}
         onChange={schooling => setDraft({ ...draft, ...schooling })}
       />
+      <LeaveGuard unsaved={draft.name !== '' && !add.busy} />
     </Screen>
   );
 }

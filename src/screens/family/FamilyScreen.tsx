@@ -20,6 +20,7 @@ import { usePhone } from '../../hooks/usePhone';
 import { details } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { giveCredits, matchFamily, removeProfile } from '../../services/family';
+import { useTheme } from '../../theme';
 import { inBackground } from '../../utils/inBackground';
 
 const giftSizes = [1, 2, 5, 10, 20];
@@ -37,7 +38,7 @@ function ProfileCard({ profile }: { profile: User }): ReactNode {
   return (
     <Card>
       <Stack row>
-        <Avatar name={name} />
+        {!useTheme().stacked && <Avatar name={name} />}
         <Stack grow gap="none">
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="muted">

@@ -47,7 +47,6 @@ export default memo(function LessonBody({
   return (
     <FlatList
       {...useScrollProps('xl')}
-      tabIndex={0}
       data={splitLesson(lesson.bodyMarkdown)}
       initialNumToRender={2}
       maxToRenderPerBatch={1}

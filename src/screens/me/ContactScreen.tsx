@@ -5,6 +5,7 @@ import { OTHER_COUNTRY } from '../../../contract/countries';
 import Button from '../../components/Button';
 import CodeEntry from '../../components/CodeEntry';
 import ContactField, { type ContactDraft } from '../../components/ContactField';
+import LeaveGuard from '../../components/LeaveGuard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
@@ -58,6 +59,7 @@ export default function ContactScreen({
             busy={send.busy}
             onPress={send.run}
           />
+          <LeaveGuard unsaved={contact.identifier !== ''} />
         </>
       )}
     </Screen>

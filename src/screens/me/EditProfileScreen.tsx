@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Chips from '../../components/Chips';
+import LeaveGuard from '../../components/LeaveGuard';
 import LevelFields from '../../components/ProfileFields/LevelFields';
 import { isName } from '../../components/ProfileFields/NameField';
 import PersonFields from '../../components/ProfileFields/PersonFields';
@@ -56,6 +57,7 @@ export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfi
           onChange={country => setDraft({ ...draft, country })}
         />
       </Section>
+      <LeaveGuard unsaved={draft !== original && !save.busy} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import Topics from './Topics';
 export default function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('help.title')}>
+    <Screen plain title={t('help.title')}>
       <Card look="cream" flush>
         <Row
           icon="headset"

@@ -4,11 +4,13 @@ import { FlatList } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
 import RichText from '../../components/RichText';
 import { MaterialContext } from '../../components/RichText/material';
 import Screen from '../../components/Screen';
 import { useScrollProps } from '../../components/Screen/useScrollProps';
 import Skeleton from '../../components/Skeleton';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useItem } from '../../hooks/queries/useItem';
 import { useMistakes } from '../../hooks/useRevision';
@@ -22,9 +24,12 @@ function MistakeCard({ item, onRetry }: { item: Item; onRetry(): void }): ReactN
   const material = 'material' in content ? content.material : undefined;
   return (
     <Card onPress={onRetry}>
-      <Text variant="tag" color="muted">
-        {material?.module.title ?? t('ai.studio.title')}
-      </Text>
+      <Stack row justify="space-between">
+        <Text variant="tag" color="muted">
+          {material?.module.title ?? t('ai.studio.title')}
+        </Text>
+        <Icon name="chevronRight" color="muted" size={18} />
+      </Stack>
       <MaterialContext value={material}>
         <RichText>{'card' in content ? content.card.front : content.question.prompt}</RichText>
       </MaterialContext>
