@@ -11,6 +11,7 @@ import { takeTour } from '.';
 function scrollTo(page, top) {
   return page.evaluate(`{
     const scroller = [...(document.querySelector('[role=dialog]') ?? document).querySelectorAll('div')]
+      .filter(box => !box.closest('[aria-hidden=true]'))
       .find(box => box.scrollHeight > box.clientHeight && getComputedStyle(box).overflowY === 'auto');
     if (scroller) scroller.scrollTop = ${top};
     scroller?.scrollTop;

@@ -1,7 +1,7 @@
 import { seedDemo } from '../../dev/server/demo';
 import { demoUsers } from '../../dev/server/demo/people';
 import { TestSocket } from '../support/socket';
-import { supportThread } from '../support/socketThreads';
+import { LMD_MODULE, supportThread } from '../support/socketThreads';
 
 /** Long, and with letters that Metropolis lacks. */
 export const LONG_NAME = 'Sɛnami Kɔkɔɛ Ouédraogo-Agbodjan';
@@ -34,6 +34,10 @@ export async function setScene(server, { language, aids }) {
   await hers.send(id, 'Moi ! On commence par la variance ?');
   await his.report((await hers.send(id, 'Je vends aussi des annales.')).message, 'scam');
   await hers.send(await supportThread(friend), 'Bonjour, quand mon retrait sera-t-il payé ?');
+  await friend.call(`POST /modules/${LMD_MODULE}/enrolment`);
+  const [slot] = (await friend.call(`GET /modules/${LMD_MODULE}/slots`)).items;
+  const { threadId } = await friend.call(`POST /slots/${slot.id}/booking`);
+  await hers.send(threadId, 'Comment citer un site web ?');
   TestSocket.closeAll();
 
   await server.sql(

@@ -1,3 +1,4 @@
+import { REQUEST_ID_HEADER } from '../../../contract/errors';
 import { DEMO_STUDENT_NUMBER, demoSchool } from '../../../dev/server/demo/schoolPlatform';
 import { newNumber } from '../../support/testServer';
 import { LONG_NAME } from '../scenery';
@@ -62,7 +63,11 @@ export async function emptyStates(me) {
 
 export async function failures(me) {
   await me.page.route('**/api/referrals*', route =>
-    route.fulfill({ status: 500, json: { error: { code: 'unexpected' } } }),
+    route.fulfill({
+      status: 500,
+      headers: { [REQUEST_ID_HEADER]: 'tour' },
+      json: { error: { code: 'unexpected' } },
+    }),
   );
   await me.visit('money.referrals.title', 'server-error');
 

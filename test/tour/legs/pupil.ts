@@ -7,6 +7,8 @@ export async function lessons(me) {
   await me.open('home.catalogue.open', 'catalogue');
   await me.peek('common.subject', 'filter');
   await me.open(/^Mathématiques 3e/, 'module');
+  await me.tap('learning.download.start');
+  await me.phone.see(me.say('learning.download.complete'));
   await me.tap(/Thalès/);
   await me.stop('lesson', 'learning.lesson.markComplete');
   await me.tap('learning.lesson.markComplete', 'learning.lesson.takeQuiz');

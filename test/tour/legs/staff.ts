@@ -1,4 +1,4 @@
-import { demoStaff } from '../../../dev/server/demo/people';
+import { demoStaff, demoUsers } from '../../../dev/server/demo/people';
 import { Staff } from '../../support/staff';
 
 /** The public pages, then each desk of the menu and the first page that it lists. */
@@ -20,7 +20,10 @@ export async function staff({ browser, server, variant, onStop }) {
     await page.goto('/console');
     for (const desk of await links('nav a')) {
       const title = `${member.role}-${desk.split('/').at(-1)}`;
-      await stop(title, desk.endsWith('users') ? `${desk}?q=Démo` : desk);
+      await stop(
+        title,
+        desk.endsWith('users') ? `${desk}?q=${encodeURIComponent(demoUsers.pupil.phone)}` : desk,
+      );
       const [first] = await links(`main a[href^="${desk}/"]`);
       if (first) await stop(`${title}-one`, first);
     }

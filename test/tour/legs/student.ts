@@ -10,8 +10,8 @@ export async function tutoring(me) {
 export async function opportunities(me) {
   await me.pick('tab', 'common.tabs.Guidance');
   await me.open('guidance.lists.career', 'sectors');
-  await me.open(/^Santé/, 'careers');
-  await me.open(/^Infirmier/, 'career');
+  await me.open(/^(Santé|Health)/, 'careers');
+  await me.open(/^(Infirmier|Nurse)/, 'career');
   await me.back(3);
   await me.visit('guidance.lists.abroad', 'abroad');
   await me.visit('guidance.types.vae', 'vae');
@@ -30,7 +30,9 @@ export async function ai(me) {
   await me.stop('coach-answer', 'ai.label');
   me.server.standIns.model.failing = true;
   await me.type('ai.coach.yourQuestion', me.say('ai.coach.starters.student.a'));
-  await me.visit('chat.send', 'coach-failure');
+  await me.tap('chat.send');
+  await me.stop('coach-failure', 'errors.ai_failed');
+  await me.back();
   me.server.standIns.model.failing = false;
 
   await me.tap('ai.studio.title');
@@ -62,7 +64,7 @@ export async function money(me) {
   await me.back();
   await me.open('money.referrals.title', 'referrals');
   await me.open('money.withdraw.title', 'withdraw');
-  await me.pick('radio', /^Orange/);
+  await me.pick('radio', /^Moov/);
   await me.type('money.withdraw.amount', '2000');
   await me.open('common.continue', 'withdraw-check');
   await me.open('common.confirm', 'withdrawals');
