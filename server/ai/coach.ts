@@ -28,7 +28,7 @@ async function groundedReply(
   question: string,
   speak: Speak,
 ): Promise<Reply> {
-  const [history, steps, direct] = await Promise.all([
+  const [history, steps] = await Promise.all([
     ctx.db
       .select()
       .from(coachExchanges)
@@ -41,14 +41,15 @@ async function groundedReply(
       .where(and(eq(pathSteps.userId, user.id), not(pathSteps.deleted), not(pathSteps.done)))
       .orderBy(pathSteps.order)
       .limit(NEXT_STEPS),
-    findPassages(ctx, user, question),
   ]);
-  // A follow-up such as "and how long does it take?" is about what came before.
-  const passages =
-    direct.length === 0 && history[0] ? await findPassages(ctx, user, history[0].question) : direct;
+  const passages = await findPassages(ctx, user, question, history[0]?.sources);
+  // With nothing to go on, a model makes things up whatever it is told, so it isn't asked.
+  if (passages.length === 0) {
+    const answer = fixedAnswers.noSource[user.language];
+    speak(answer);
+    return { outcome: 'answered', answer, sources: [] };
+  }
 
-  const preface = passages.length > 0 ? '' : fixedAnswers.noSource[user.language];
-  if (preface) speak(preface);
   const messages = coachMessages(ctx, user, {
     question,
     passages,
@@ -62,7 +63,7 @@ async function groundedReply(
   );
   return {
     outcome: 'answered',
-    answer: preface + written,
+    answer: written,
     sources: passages.map(({ id, type, title }) => ({ id, type, title })),
   };
 }
@@ -95,7 +96,7 @@ export async function acceptQuestion(
         },
       ));
 
-  const { id } = charged.generation;
+  const { id, cost } = charged.generation;
   return async speak => {
     let spoken = false;
     await fulfil(ctx, charged, async () => {
@@ -106,7 +107,7 @@ export async function acceptQuestion(
           ? await groundedReply(ctx, user, question, speak)
           : { outcome, answer: fixedAnswers[outcome][user.language], sources: [] };
       return {
-        free: outcome !== 'answered',
+        free: outcome !== 'answered' || (cost > 0 && reply.sources.length === 0),
         store: tx =>
           tx.db
             .insert(coachExchanges)

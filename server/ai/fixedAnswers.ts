@@ -10,7 +10,7 @@ export const fixedAnswers: Record<'help' | 'declined' | 'noSource', Record<Langu
     en: 'I can’t give medical or legal advice. Please ask a health centre or a legal professional. This question cost you nothing, and I’m here for your studies and your plans.',
   },
   noSource: {
-    fr: 'Je n’ai pas de fiche Lonsira sur ce sujet : voici seulement des conseils généraux.\n\n',
-    en: 'I have no Lonsira source on this, so here is only general advice.\n\n',
+    fr: 'Je n’ai pas de fiche Lonsira sur ce sujet, et je préfère ne rien inventer. Donne-moi le nom d’un métier, d’une filière ou d’une matière que tu aimes, et je chercherai avec toi. Pour une école, des frais ou une date, renseigne-toi auprès de ton établissement ou touche « Parler à un humain ». Cette réponse ne coûte aucun crédit.',
+    en: 'I have no Lonsira source on this, and I would rather not make anything up. Name a career, a track or a subject that you like, and I’ll look with you. For a school, a fee or a date, ask your own school or tap “Talk to a human”. This answer costs no credits.',
   },
 };

@@ -1,39 +1,110 @@
-import { sql } from 'drizzle-orm';
-import { searchTerms } from '../../contract/rules/text';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { offerTypes } from '../../contract/guidance';
 import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
-import type { Article } from '../db/schema/guidance';
-import { articleIn } from '../guidance/articles';
+import { articles, type Article } from '../db/schema/guidance';
+import { articleIn, isOpenOn, stemKey } from '../guidance/articles';
+import { stemOf } from '../guidance/stems';
 import { localDay } from '../localDay';
+import { readQuestion, type Reading } from './topics';
 
 const PASSAGES = 3;
-const MOST_TERMS = 24;
-const RECENT_OFFERS = 40;
+const RECENT_OFFERS = 100;
+const LAST_GRADE_BEFORE_BEPC = 9;
+/** A source that scores under this share of the best one is noise. */
+const WEAKEST_SHARE = 0.4;
 
-/** The tracks, careers, guides and open offers that best match a question. Rare words count most. */
+async function select(ctx: Context, user: UserRow, from: SQL): Promise<Article[]> {
+  const { rows } = await ctx.db.execute<{ article: Article }>(
+    sql`select ${articleIn(user.language)} as article from ${from} limit ${PASSAGES}`,
+  );
+  return rows.map(row => row.article);
+}
+
+/** Those with a topic in their title or keywords. Rare words count most. */
+function guidesAbout({ topics }: Reading): SQL {
+  const keys = topics.map(topic => stemKey(topic));
+  return sql`(
+    with named as materialized (
+      select id, ts_filter(words, '{a,b,c}') as words from articles
+      where deadline is null and not withdrawn
+        and words @@ ${keys.map(key => `${key}:AB`).join(' | ')}::tsquery
+    ), hits as (
+      select id, ts_rank('{0,0.2,0.7,1}', words, key) / count(*) over (partition by key) ^ 0.5 as score
+      from named join unnest(${sql.param(keys)}::tsquery[]) as key on words @@ key
+    )
+    select id, sum(score) / max(sum(score)) over () as share from hits group by id
+  ) as scored join articles using (id)
+  where share >= ${WEAKEST_SHARE} order by share desc, id`;
+}
+
+/** For "what can I do after the BEPC?": a track of each kind. */
+function tracksAhead({ cues }: Reading, { grade }: UserRow): SQL {
+  const nextExam = grade && grade <= LAST_GRADE_BEFORE_BEPC ? 'BEPC' : 'BAC';
+  const exam = cues.find(cue => cue === 'BEPC' || cue === 'BAC') ?? nextExam;
+  return sql`articles where type = 'track' and not withdrawn and fr ->> 'after' = ${exam}
+    order by row_number() over (partition by fr ->> 'kind' order by id desc), id desc`;
+}
+
+function asksWhatNext({ cues }: Reading): boolean {
+  return cues.includes('future') && (cues.includes('BEPC') || cues.includes('BAC'));
+}
+
+function asksForDirection({ cues, topics }: Reading): boolean {
+  return cues.includes('track') || (cues.includes('future') && topics.length === 0);
+}
+
+function asksForOffers({ cues }: Reading): boolean {
+  return cues.some(cue => cue === 'offer' || cue === 'job' || cue === 'internship');
+}
+
+/** Only the newest matches are ranked, so the time taken doesn't grow with the table. */
+function offersAbout(reading: Reading, country: string, today: string): SQL {
+  const anyOf = (stems: string[], weights: string): string =>
+    stems.map(stem => `${stemKey(stem, country)}:${weights}`).join(' | ');
+  const named = offerTypes.filter(type => reading.cues.includes(type));
+  const types = anyOf((named.length > 0 ? named : offerTypes).map(stemOf), 'B');
+  const topics = anyOf(reading.topics, asksForOffers(reading) ? 'AB' : 'A') || types;
+  return sql`(
+    select * from articles where words @@ ${topics}::tsquery
+    order by number desc limit ${RECENT_OFFERS}
+  ) as articles where ${isOpenOn(today)}
+  order by words @@ ${types}::tsquery desc, ts_rank(words, ${topics}::tsquery) desc, number desc`;
+}
+
+function stillOpen(ids: string[], today: string): SQL {
+  return sql`articles where ${and(inArray(articles.id, ids), isOpenOn(today))}
+    order by array_position(${sql.param(ids)}::text[], id)`;
+}
+
+/**
+ * The tracks, careers, guides and open offers that best match a question. A follow-up such as
+ * "and how long does it take?" goes on with the sources of the answer `before` it.
+ */
 export async function findPassages(
   ctx: Context,
   user: UserRow,
   question: string,
+  before: { id: string }[] = [],
 ): Promise<Article[]> {
-  const terms = [...new Set(searchTerms(question))]
-    .filter(term => term.length > 2)
-    .slice(0, MOST_TERMS);
-  if (terms.length === 0) return [];
-  const { rows } = await ctx.db.execute<{ article: Article }>(sql`
-    with candidates as (
-      select id, words from articles where deadline is null
-      union all
-      (select id, words from articles
-        where deadline >= ${localDay(ctx, user.country)} and not withdrawn and country = ${user.country}
-          and words @@ ${terms.map(term => `${term}:A`).join(' | ')}::tsquery
-        order by number desc limit ${RECENT_OFFERS})
-    ), hits as (
-      select id, ts_rank(words, term) / count(*) over (partition by term) ^ 0.5 as score
-      from candidates join unnest(${sql.param(terms)}::tsquery[]) as term on words @@ term
-    )
-    select ${articleIn(user.language)} as article
-    from (select id, sum(score) as score from hits group by id) as scored join articles using (id)
-    where score > 0.1 order by score desc limit ${PASSAGES}`);
-  return rows.map(row => row.article);
+  const reading = readQuestion(question);
+  const today = localDay(ctx, user.country);
+  const hasTopic = reading.topics.length > 0;
+  const wantsOffers = asksForOffers(reading);
+  const { country } = user;
+  const followsUp = reading.refersBack || !(hasTopic || wantsOffers || asksWhatNext(reading));
+  const earlierIds = followsUp ? before.map(({ id }) => id) : [];
+
+  const [guides, offers, earlier] = await Promise.all([
+    hasTopic ? select(ctx, user, guidesAbout(reading)) : [],
+    country && (hasTopic || wantsOffers)
+      ? select(ctx, user, offersAbout(reading, country, today))
+      : [],
+    earlierIds.length > 0 ? select(ctx, user, stillOpen(earlierIds, today)) : [],
+  ]);
+  const [first, second] = wantsOffers ? [offers, guides] : [guides, offers];
+  const ranked = [...first.slice(0, 2), ...earlier.slice(0, 1), ...second, ...first, ...earlier];
+  if (ranked.length === 0 && (asksForDirection(reading) || asksWhatNext(reading)))
+    return select(ctx, user, tracksAhead(reading, user));
+  return [...new Map(ranked.map(article => [article.id, article])).values()].slice(0, PASSAGES);
 }

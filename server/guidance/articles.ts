@@ -3,34 +3,36 @@ import { searchTerms } from '../../contract/rules/text';
 import type { Language } from '../../contract/schooling';
 import type { Db } from '../db/connect';
 import { articles, type Article } from '../db/schema/guidance';
+import { stemOf, wordsIn } from './stems';
 
-/** Accents and plurals are folded by `searchTerms`, so PostgreSQL needs no extension. */
-function weighted(texts: (string | undefined)[], weight: 'A' | 'B' | 'C' | 'D'): SQL {
-  return sql`setweight(to_tsvector('simple', ${[...new Set(searchTerms(texts.join(' ')))].join(' ')}), ${weight})`;
+// PostgreSQL refuses a longer one.
+const LONGEST_WORD = 2046;
+
+/**
+ * The coach searches by stem. The mark keeps stems apart from the whole words that the search box
+ * matches, and each country's offers apart from the guides.
+ */
+export function stemKey(stem: string, offerCountry: string = ''): string {
+  return `~${offerCountry}${stem}`;
 }
 
-function wordsOf(versions: Article[], keywords: string): SQL {
+/** Accents, plurals and spellings are folded here, so PostgreSQL needs no extension. */
+function wordsOf(versions: Article[], keywords: string, offerCountry?: string): SQL {
+  const titles = versions.map(article => article.title);
   const names = versions.flatMap(article =>
     article.type === 'track' ? [] : [article.employer, article.place],
   );
-  return sql.join(
-    [
-      weighted(
-        versions.map(article => article.title),
-        'A',
-      ),
-      weighted([keywords, ...names], 'B'),
-      weighted(
-        versions.map(article => article.summary),
-        'C',
-      ),
-      weighted(
-        versions.flatMap(article => article.sections.flatMap(section => section.lines)),
-        'D',
-      ),
-    ],
-    sql` || `,
-  );
+  const summaries = versions.map(article => article.summary);
+  const lines = versions.flatMap(article => article.sections.flatMap(section => section.lines));
+  const stems = (texts: (string | undefined)[], place: string): string[] =>
+    wordsIn(texts.join(', ')).map(word => `${stemKey(stemOf(word), offerCountry)}:${place}`);
+  const words = new Set([
+    ...searchTerms([...titles, keywords, ...names, ...summaries, ...lines].join(' ')),
+    ...stems(titles, '1A'),
+    ...stems([keywords, ...names], '2B'),
+    ...stems(summaries, '3C'),
+  ]);
+  return sql`${[...words].filter(word => word.length <= LONGEST_WORD).join(' ')}::tsvector`;
 }
 
 export async function saveArticle(
@@ -47,7 +49,7 @@ export async function saveArticle(
     fr,
     en,
     withdrawn: false,
-    words: wordsOf(en ? [fr, en] : [fr], keywords),
+    words: wordsOf(en ? [fr, en] : [fr], keywords, deadline && country ? country : undefined),
   };
   await db.insert(articles).values(row).onConflictDoUpdate({ target: articles.id, set: row });
 }

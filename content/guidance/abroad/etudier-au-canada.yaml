@@ -62,6 +62,6 @@ ask:
   fr: Le bureau des étudiants internationaux de l'établissement et le site d'IRCC. Un intermédiaire n'est pas obligatoire. Si tu en paies un, vérifie qu'il est autorisé.
   en: The school's international student office and the IRCC website. You do not have to use an agent. If you pay one, check that they are authorised.
 keywords:
-  fr: Canada, Québec, Montréal, Moncton, Ottawa, CAQ, permis d'études, cégep, Amérique, bourse
-  en: Canada, Quebec, Montreal, Moncton, Ottawa, CAQ, study permit, college, America, scholarship
+  fr: Canada, Québec, Montréal, Moncton, Ottawa, CAQ, permis d'études, cégep, Amérique, bourse, étranger
+  en: Canada, Quebec, Montreal, Moncton, Ottawa, CAQ, study permit, college, America, scholarship, abroad, overseas
 url: https://www.canada.ca/

@@ -54,6 +54,6 @@ ask:
   fr: Le bureau international de l'université et l'ambassade du Ghana. Demande aussi à ton ministère si le diplôme sera reconnu à ton retour.
   en: The university's international office and the Ghanaian embassy. Also ask your own ministry whether the degree will be recognised when you return.
 keywords:
-  fr: Ghana, Accra, Kumasi, Legon, anglais, bilingue, séjour linguistique, Afrique
-  en: Ghana, Accra, Kumasi, Legon, English, bilingual, language course, Africa
+  fr: Ghana, Accra, Kumasi, Legon, anglais, bilingue, séjour linguistique, Afrique, étranger
+  en: Ghana, Accra, Kumasi, Legon, English, bilingual, language course, Africa, abroad, overseas
 url: https://gtec.edu.gh/

@@ -54,6 +54,6 @@ ask:
   fr: La direction des bourses de ton ministère de l'Enseignement supérieur et l'ambassade du Maroc.
   en: The scholarships office of your higher education ministry and the Moroccan embassy.
 keywords:
-  fr: Maroc, Rabat, Casablanca, Fès, Marrakech, AMCI, bourse, Maghreb
-  en: Morocco, Rabat, Casablanca, Fez, Marrakesh, AMCI, scholarship, North Africa
+  fr: Maroc, Rabat, Casablanca, Fès, Marrakech, AMCI, bourse, Maghreb, étranger
+  en: Morocco, Rabat, Casablanca, Fez, Marrakesh, AMCI, scholarship, North Africa, abroad, overseas
 url: https://www.amci.ma/

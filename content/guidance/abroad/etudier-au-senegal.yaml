@@ -54,5 +54,5 @@ ask:
   fr: La scolarité de l'établissement, l'ambassade du Sénégal et le service des bourses de ton pays.
   en: The school's admissions office, the Senegalese embassy and your country's scholarships office.
 keywords:
-  fr: Sénégal, Dakar, Saint-Louis, Thiès, UCAD, CAMES, Afrique, sous-région
-  en: Senegal, Dakar, Saint-Louis, Thiès, UCAD, CAMES, Africa, West Africa
+  fr: Sénégal, Dakar, Saint-Louis, Thiès, UCAD, CAMES, Afrique, sous-région, étranger
+  en: Senegal, Dakar, Saint-Louis, Thiès, UCAD, CAMES, Africa, West Africa, abroad, overseas

@@ -62,6 +62,6 @@ ask:
   fr: Le service des admissions de l'établissement, Wallonie-Bruxelles Campus et l'ambassade de Belgique compétente pour ton pays.
   en: The school's admissions office, Wallonie-Bruxelles Campus and the Belgian embassy that covers your country.
 keywords:
-  fr: Belgique, Bruxelles, Liège, Louvain, Europe, équivalence, haute école, visa, garant
-  en: Belgium, Brussels, Liège, Louvain, Europe, equivalence, visa, sponsor
+  fr: Belgique, Bruxelles, Liège, Louvain, Europe, équivalence, haute école, visa, garant, étranger
+  en: Belgium, Brussels, Liège, Louvain, Europe, equivalence, visa, sponsor, abroad, overseas
 url: https://www.studyinbelgium.be/

@@ -62,6 +62,6 @@ ask:
   fr: L'Espace Campus France de ton pays ou, à défaut, le service culturel de l'ambassade compétente. Vérifie d'abord que les demandes de visa sont reçues là où tu vis.
   en: The Campus France office in your country or, failing that, the cultural section of the embassy that covers it. First check that visa applications are being taken where you live.
 keywords:
-  fr: France, Paris, Campus France, Europe, visa, Parcoursup, DAP, bourse
-  en: France, Paris, Campus France, Europe, visa, Parcoursup, scholarship
+  fr: France, Paris, Campus France, Europe, visa, Parcoursup, DAP, bourse, étranger
+  en: France, Paris, Campus France, Europe, visa, Parcoursup, scholarship, abroad, overseas
 url: https://www.campusfrance.org/
