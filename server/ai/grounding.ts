@@ -9,7 +9,8 @@ import { localDay } from '../localDay';
 import { readQuestion, type Reading } from './topics';
 
 const PASSAGES = 3;
-const RECENT_OFFERS = 100;
+const RECENT_OFFERS = 1500;
+const RANKED_OFFERS = 200;
 const LAST_GRADE_BEFORE_BEPC = 9;
 /** A source that scores under this share of the best one is noise. */
 const WEAKEST_SHARE = 0.4;
@@ -58,17 +59,26 @@ function asksForOffers({ cues }: Reading): boolean {
   return cues.some(cue => cue === 'offer' || cue === 'job' || cue === 'internship');
 }
 
-/** Only the newest matches are ranked, so the time taken doesn't grow with the table. */
+/**
+ * A common word is found among the newest offers, and a rare one through the index, so the time
+ * taken hardly grows with the table. The subquery keeps the planner from scanning it all instead.
+ */
 function offersAbout(reading: Reading, country: string, today: string): SQL {
-  const anyOf = (stems: string[], weights: string): string =>
-    stems.map(stem => `${stemKey(stem, country)}:${weights}`).join(' | ');
+  const anyOf = (stems: string[], weight: string = ''): string =>
+    stems.map(stem => stemKey(stem, country) + weight).join(' | ');
   const named = offerTypes.filter(type => reading.cues.includes(type));
-  const types = anyOf((named.length > 0 ? named : offerTypes).map(stemOf), 'B');
-  const topics = anyOf(reading.topics, asksForOffers(reading) ? 'AB' : 'A') || types;
+  const types = anyOf((named.length > 0 ? named : offerTypes).map(stemOf));
+  const topics = anyOf(reading.topics) || types;
   return sql`(
-    select * from articles where words @@ ${topics}::tsquery
-    order by number desc limit ${RECENT_OFFERS}
-  ) as articles where ${isOpenOn(today)}
+    select distinct number from (
+      select number from (select number, words from articles order by number desc limit ${RECENT_OFFERS}) as recent
+      where words @@ ${topics}::tsquery
+      union all
+      select number from articles where words @@ (select ${topics}::tsquery)
+      limit ${RANKED_OFFERS}
+    ) as matches
+  ) as candidates join articles using (number)
+  where ${isOpenOn(today)} and words @@ ${asksForOffers(reading) ? topics : anyOf(reading.topics, ':A')}::tsquery
   order by words @@ ${types}::tsquery desc, ts_rank(words, ${topics}::tsquery) desc, number desc`;
 }
 
