@@ -7,7 +7,7 @@ const streamName =
   /\b(?:[Bb]ac|BAC|[Ss][ée]ries?|S[EÉ]RIE|[Ss]tream|[Ss]econde|2nde|[Tt]erminale|[Tt]le) +([A-GLSb-gs](?![\p{L}\d'’])|[al](?=\W*$| ou | et | or ))/gu;
 
 const endings =
-  /(?<=.{4})(issage|ation|atrice|ateur|erie|ienne|ien|ian|(?<=i)ere|ering|euse|eur|rice|iste?|ique|ik|ship|ure|age|ing|(?<=d)re|er|ee|e|y)$/;
+  /(?<=.{4})(issage|ation|atrice|ateur|erie|ienne|ien|ian|(?<=i)ere|euse|eur|rice|iste?|ique|ik|ship|ure|age|ing|(?<=d)re|(?<!e)er|ee|e|y)$/;
 
 const spellings: [RegExp, string][] = [
   [/ph/g, 'f'],
