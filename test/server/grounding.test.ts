@@ -101,6 +101,16 @@ test('with no source the model writes nothing, and no credit is kept', async () 
   });
 });
 
+test('a long list of marks is sent whole, with the best source and no history', async () => {
+  const pupil = await spendFreeQuestions(await server.signUp(), 1);
+  const text = 'Infirmier avec ces notes ?'.padEnd(4000, ' 12,5/20;');
+  await ask(pupil, { text });
+  const [, asked, ...others] = model.requests.at(-1).messages;
+  expect(others).toEqual([]);
+  expect(asked.content).toContain(text);
+  expect(asked.content.match(/<source>/g)).toHaveLength(1);
+});
+
 test('no text is read as search syntax', () =>
   fc.assert(
     fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })), async text =>
