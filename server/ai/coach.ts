@@ -1,9 +1,9 @@
 import { and, desc, eq, not } from 'drizzle-orm';
 import type { CoachQuestion, Exchange } from '../../contract/api/ai';
 import { limits } from '../../contract/limits';
-import { HOUR } from '../../contract/time';
+import { HOUR, MINUTE } from '../../contract/time';
 import type { Context } from '../context';
-import { countUse } from '../counters';
+import { countUse, uncountUse } from '../counters';
 import { one } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
 import { coachExchanges } from '../db/schema/ai';
@@ -18,6 +18,8 @@ import { scopeOf, soundsDistressed, type Scope } from './scope';
 
 const RECALLED_EXCHANGES = 6;
 const NEXT_STEPS = 3;
+/** Until the stream starts, the phone hears nothing, and it gives up after 30 s of that. */
+const UNSTREAMED_WAIT_SECONDS = 20;
 
 type Reply = Pick<Exchange, 'answer' | 'outcome' | 'sources'>;
 type Speak = (text: string) => void;
@@ -70,10 +72,23 @@ async function groundedReply(
 
 /** A question that can't be charged for is still read, because it may be a call for help. */
 async function scopeWithoutCharge(ctx: Context, user: UserRow, question: string): Promise<Scope> {
-  const allowed =
-    ctx.gateways.model &&
-    (await countUse(ctx, `screening:${user.id}`, HOUR)) <= limits.unpaidReadingsPerHour;
-  return allowed ? scopeOf(ctx, question).catch(() => 'answered') : 'answered';
+  const { gateways, settings } = ctx;
+  if (
+    !gateways.model ||
+    (await countUse(ctx, `screening:${user.id}`, HOUR)) > limits.unpaidReadingsPerHour
+  )
+    return 'answered';
+  try {
+    if ((await countUse(ctx, 'screenings under way', MINUTE)) > settings.MODEL_CONCURRENCY)
+      return 'answered';
+    const MODEL_STALL_SECONDS = Math.min(settings.MODEL_STALL_SECONDS, UNSTREAMED_WAIT_SECONDS);
+    return await scopeOf(
+      { ...ctx, settings: { ...settings, MODEL_STALL_SECONDS } },
+      question,
+    ).catch(() => 'answered');
+  } finally {
+    await uncountUse(ctx, 'screenings under way');
+  }
 }
 
 /** Settles the price. A refusal is thrown from here, before anything is streamed. */

@@ -46,11 +46,11 @@ test('a proxy that asks to close the connection is not told to reuse it', async 
   expect(reply.headers).toMatchObject({ connection: 'close', 'x-accel-buffering': 'no' });
 });
 
-test('with no source, the coach says so before the model speaks', async () => {
+test('with no source, the coach says so and the model writes nothing', async () => {
   model.write = () => ['Conseil.'];
   const { sources, answer, text } = await ask(await server.signUp(), { text: 'zzxqy wwkkj' });
   expect(sources).toEqual([]);
-  expect(answer).toMatch(/\S.*Conseil\.$/s);
+  expect(answer).toMatch(/^Je n’ai pas de fiche(?!.*Conseil)/);
   expect(text).toBe(answer);
 });
 
@@ -62,8 +62,8 @@ test('a follow-up recalls the latest exchanges, as far as the context allows', a
     `repère3 ${'bla '.repeat(990)}`,
     'repère4',
   ])
-    await ask(awa, { text });
-  await ask(awa, { text: 'bla '.repeat(500) });
+    await ask(awa, { text: `VAE ${text}` });
+  await ask(awa, { text: `VAE ${'bla '.repeat(500)}` });
   const recalled = JSON.stringify(model.requests.findLast(({ format }) => !format));
   expect(recalled).toContain('repère4');
   expect(recalled).not.toMatch(/repère[12]/);
