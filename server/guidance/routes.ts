@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { eqIfGiven, one } from '../db/rows';
 import { articles, offerCounts, sectors } from '../db/schema/guidance';
 import type { Handlers } from '../http/handlers';
-import { newestFirst, type Page } from '../http/paging';
+import { isOlderThan, newestFirst, type Page } from '../http/paging';
 import { localDay } from '../localDay';
 import { articleIn, isOpenOn, matchesSearch } from './articles';
 
@@ -21,20 +21,25 @@ async function findOpportunities(
   { language, q, cursor }: { language: Language; q?: string; cursor?: number },
 ): Promise<Page<{ article: OpportunityDetail }>> {
   const matches = matchesSearch(q);
-  const pageBy = (by: SQL, among?: SQL): ReturnType<typeof findOpportunities> =>
+  const number = sql`number`.mapWith(Number);
+  const pageFrom = (source: SQL, by: SQL): ReturnType<typeof findOpportunities> =>
     newestFirst(
       ctx.db
-        .select({ number: articles.number, article: articleIn<OpportunityDetail>(language) })
-        .from(articles)
+        .select({ number, article: articleIn<OpportunityDetail>(language) })
+        .from(source)
         .$dynamic(),
-      { where: and(filter, matches, among), by, numberOf: row => row.number, cursor },
+      { where: and(filter, matches), by, numberOf: row => row.number, cursor },
     );
-  if (!matches) return pageBy(sql`number`);
+  const all = sql`${articles}`;
+  if (!matches) return pageFrom(all, number);
 
-  const newest = cursor ?? sql`(select max(number) from ${articles})`;
-  const recent = await pageBy(sql`number`, sql`number > ${newest}::bigint - ${RECENT_ARTICLES}`);
-  // Adding zero keeps PostgreSQL from walking the index of numbers.
-  return recent.nextCursor ? recent : pageBy(sql`number + 0`);
+  const candidate = and(filter, isOlderThan(number, cursor));
+  const recent = await pageFrom(
+    sql`(select * from ${all} where ${candidate} order by number desc limit ${RECENT_ARTICLES}) as ${all}`,
+    number,
+  );
+  // Adding zero keeps PostgreSQL from walking an index of numbers.
+  return recent.nextCursor ? recent : pageFrom(all, sql`number + 0`);
 }
 
 export const guidanceHandlers: Handlers<typeof guidanceRoutes> = {

@@ -18,13 +18,16 @@ interface Numbering<Row> {
   size?: number;
 }
 
+export function isOlderThan(by: PgColumn | SQL, cursor: number | undefined): SQL | undefined {
+  return cursor === undefined ? undefined : sql`${by} < ${cursor}::bigint`;
+}
+
 export async function newestFirst<Query extends PgSelect>(
   query: Query,
   { where, by, numberOf, cursor, size = SHORT_PAGE }: Numbering<Awaited<Query>[number]>,
 ): Promise<Page<Awaited<Query>[number]>> {
-  const older = cursor === undefined ? undefined : sql`${by} < ${cursor}::bigint`;
   const rows = await query
-    .where(and(where, older))
+    .where(and(where, isOlderThan(by, cursor)))
     .orderBy(desc(by))
     .limit(size + 1);
   return pageOf(rows, size, numberOf);

@@ -608,7 +608,7 @@ CREATE INDEX "articles_number_index" ON "articles" USING btree ("number");--> st
 CREATE INDEX "articles_type_number_index" ON "articles" USING btree ("type","number");--> statement-breakpoint
 CREATE INDEX "articles_words_index" ON "articles" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "articles_sector_type_number_index" ON "articles" USING btree ("sector","type","number");--> statement-breakpoint
-CREATE INDEX "articles_country_type_number_sector_index" ON "articles" USING btree ("country","type","number","sector");--> statement-breakpoint
+CREATE INDEX "articles_country_number_type_sector_index" ON "articles" USING btree ("country","number","type","sector");--> statement-breakpoint
 CREATE INDEX "guides" ON "articles" USING btree ("id") WHERE "articles"."deadline" is null;--> statement-breakpoint
 CREATE INDEX "path_steps_user_id_seq_index" ON "path_steps" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "saved_items_user_id_seq_index" ON "saved_items" USING btree ("user_id","seq");--> statement-breakpoint

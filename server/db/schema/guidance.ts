@@ -44,7 +44,7 @@ export const articles = pgTable(
     index().on(table.type, table.number),
     index().using('gin', table.words).with({ fastupdate: false }),
     index().on(table.sector, table.type, table.number),
-    index().on(table.country, table.type, table.number, table.sector),
+    index().on(table.country, table.number, table.type, table.sector),
     index('guides').on(table.id).where(isNull(table.deadline)),
   ],
 );
