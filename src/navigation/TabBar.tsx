@@ -33,12 +33,13 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
       style={[
         styles.dock,
         {
-          bottom: insets.bottom + space.sm,
-          left: insets.left + inset,
-          right: insets.right + inset,
+          paddingBottom: insets.bottom + space.sm,
+          paddingLeft: insets.left + inset,
+          paddingRight: insets.right + inset,
         },
       ]}
     >
+      <View style={styles.floor} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -74,7 +75,16 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  dock: { position: 'absolute' },
+  dock: { position: 'absolute', bottom: 0, width: '100%' },
+  // Hides the scraps of text that would show under the floating bar.
+  floor: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.page,
+  },
   badge: { position: 'absolute', top: -6, right: -12 },
   bar: {
     ...pageWidth,

@@ -17,5 +17,5 @@ export const subjectLooks: Record<
   methods: { icon: 'notebookPen', ground: '#2F4858', accent: '#F6B432' },
   economics: { icon: 'chartLine', ground: '#14594A', accent: '#FFD700' },
 
-  mixed: { icon: 'timer', ground: '#1F1E1D', accent: '#FFC107' },
+  mixed: { icon: 'timer', ground: '#45403A', accent: '#FFC107' },
 };

@@ -66,18 +66,23 @@ test('Large text: at 200% on a screen 320 wide, the cost, the balances and Confi
 
 test('Typed text is dropped only after a question, on a screen and in a sheet', async () => {
   const phone = await phones.of(await server.signUp());
+  const tapBackdrop = () =>
+    phone.page
+      .getByRole('dialog')
+      .first()
+      .click({ position: { x: 180, y: 40 } });
   for (const [tab, opener, label, exit] of [
-    ['Student area', 'Enter school code', 'School code', 'Back'],
-    ['Chat', 'Create a group', 'Group name', 'Close'],
+    ['Student area', 'Enter school code', 'School code', () => phone.tap('Back')],
+    ['Chat', 'Create a group', 'Group name', tapBackdrop],
   ]) {
     const field = phone.control(label, 'textbox');
     await phone.tab(tab);
     await phone.tap(opener);
     await field.fill('WEND');
-    await phone.tap(exit);
+    await exit();
     await phone.tap('Keep editing');
     expect(await field.inputValue()).toBe('WEND');
-    await phone.tap(exit);
+    await exit();
     await phone.tap('Leave');
     await field.waitFor({ state: 'detached' });
   }

@@ -3,15 +3,23 @@ import { palettes } from '../../src/theme/colors';
 import { subjectLooks } from '../../src/theme/subjects';
 
 const tones = ['success', 'danger', 'info', 'warning'];
-const pages = ['page', 'washTop', 'washMiddle', 'card', 'creamStart', 'creamEnd', 'sunken'];
+const pages = [
+  'page',
+  'washTop',
+  'washMiddle',
+  'card',
+  'creamStart',
+  'creamEnd',
+  'sunken',
+  'chosen',
+];
 const softs = [...tones, 'neutral'].map(tone => `${tone}Soft`);
 
 const groundsByInk = {
   text: [...pages, ...softs],
   muted: [...pages, ...softs],
   ...Object.fromEntries(tones.map(tone => [tone, [...pages, `${tone}Soft`]])),
-  // Also the colour of placeholders.
-  fieldBorder: ['card'],
+  placeholder: ['card'],
   inverse: ['text'],
   black: ['honey', 'amber', 'orange'],
   white: ['navy', 'green', 'red'],

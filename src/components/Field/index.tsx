@@ -44,7 +44,7 @@ export default function Field({
           aria-label={label}
           accessibilityHint={problem ?? hint}
           allowFontScaling={false}
-          placeholderTextColor={useTheme().colors.fieldBorder}
+          placeholderTextColor={useTheme().colors.placeholder}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, input.multiline && styles.tall]}

@@ -75,5 +75,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.honey, backgroundColor: colors.creamStart },
+  selected: { borderColor: colors.chosenBorder, backgroundColor: colors.chosen },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findCountry, OTHER_COUNTRY } from '../../../contract/countries';
 import Button from '../../components/Button';
 import Chips from '../../components/Chips';
+import DiscardSheet from '../../components/DiscardSheet';
 import IconButton from '../../components/IconButton';
 import ComfortFields from '../../components/ProfileFields/ComfortFields';
 import LevelFields from '../../components/ProfileFields/LevelFields';
@@ -36,6 +37,7 @@ export default function ProfileSetupScreen({
     (user.country && OTHER_COUNTRY);
   const [draft, setDraft] = useState(route.params?.draft ?? blankProfile(likelyCountry));
 
+  const [leaving, setLeaving] = useState(false);
   const signOut = useAction(() => phone.signOut(account));
   const proceed = useAction(async () => {
     if (step < STEPS) navigation.push('ProfileSetup', { step: step + 1, draft });
@@ -49,7 +51,11 @@ export default function ProfileSetupScreen({
       title={t('account.setup.title')}
       actions={
         step === 1 && (
-          <IconButton icon="logOut" label={t('me.signOut.title')} onPress={signOut.run} />
+          <IconButton
+            icon="logOut"
+            label={t('me.signOut.title')}
+            onPress={draft.name ? () => setLeaving(true) : signOut.run}
+          />
         )
       }
       footer={
@@ -84,6 +90,7 @@ export default function ProfileSetupScreen({
         </>
       )}
       {step === 3 && <ComfortFields />}
+      {leaving && <DiscardSheet onDiscard={signOut.run} onClose={() => setLeaving(false)} />}
     </Screen>
   );
 }

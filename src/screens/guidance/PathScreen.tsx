@@ -76,7 +76,14 @@ export default function PathScreen({ navigation }: ScreenProps<'Path'>): ReactNo
       )}
       <Sortable items={path} onMove={move}>
         {({ id, title, trackId, done = false }, index, handle) => (
-          <Card flush style={{ paddingVertical: space.sm, paddingLeft: space.md }}>
+          <Card
+            flush
+            style={{
+              paddingVertical: space.sm,
+              paddingLeft: space.md,
+              paddingRight: stacked ? space.md : 0,
+            }}
+          >
             <Stack row gap="none">
               <Stack grow gap="xs">
                 {trackId && trackId !== path[index - 1]?.trackId && (

@@ -56,7 +56,7 @@ export default function ModuleScreen({ route, navigation }: ScreenProps<'Module'
         locked && latest ? (
           <UnlockBar module={latest} />
         ) : (
-          onward && <Button look="success" {...onward} />
+          onward && <Button look="amber" {...onward} />
         )
       }
     >

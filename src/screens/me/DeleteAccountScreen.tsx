@@ -55,7 +55,7 @@ export default function DeleteAccountScreen(): ReactNode {
           <Section title={t('me.deletion.losses')}>
             <Rows>
               {[t('me.deletion.records'), ...named].map((loss, index) => (
-                <Row key={index} icon="x" title={loss} />
+                <Row key={index} icon="x" title={loss.charAt(0).toUpperCase() + loss.slice(1)} />
               ))}
             </Rows>
             <Notice message={t('me.deletion.stays')} />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import Section from '../../components/Section';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 
-/** Headed paragraphs, in the order of their translation file. */
+/** Headed texts in the order of their translation file, a sentence at a time for slow readers. */
 export default function Topics({
   topics,
 }: {
@@ -10,7 +11,11 @@ export default function Topics({
 }): ReactNode {
   return Object.values(topics).map(({ title, text }) => (
     <Section key={title} title={title}>
-      <Text>{text}</Text>
+      <Stack gap="sm">
+        {text.split(/(?<=\.) /).map(sentence => (
+          <Text key={sentence}>{sentence}</Text>
+        ))}
+      </Stack>
     </Section>
   ));
 }
