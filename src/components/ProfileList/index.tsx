@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAction } from '../../hooks/useAction';
 import { useLevelName } from '../../hooks/useLevelName';
 import { usePhone } from '../../hooks/usePhone';
-import { Account } from '../../services/account';
+import type { Account } from '../../services/account';
 import Avatar from '../Avatar';
 import Row from '../Row';
 import Rows from '../Rows';
