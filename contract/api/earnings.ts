@@ -52,7 +52,7 @@ export const earningRoutes = {
   },
   'GET /withdrawals': {
     summary: 'List my withdrawals',
-    query: numberedPages,
+    query: numberedPages.extend({ status: z.enum(withdrawalStatuses).optional() }),
     reply: page(withdrawal),
   },
   'POST /withdrawals': {

@@ -99,7 +99,7 @@ const outline = z.object({
   quizzes: z.array(
     quiz
       .pick({ id: true, title: true, lessonId: true })
-      .extend({ questionCount: z.int(), minutes: z.int().optional() }),
+      .extend({ questionIds: z.array(z.string()), minutes: z.int().optional() }),
   ),
 });
 

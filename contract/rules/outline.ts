@@ -8,7 +8,7 @@ export function outlineOf({ lessons, quizzes }: Pack): Outline {
       id,
       title,
       lessonId,
-      questionCount: questions.length,
+      questionIds: questions.map(question => question.id),
       minutes: paper?.minutes,
     })),
   };

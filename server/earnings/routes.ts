@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { earningRoutes } from '../../contract/api/earnings';
 import { firstName } from '../../contract/rules/text';
 import { inTransaction } from '../context';
+import { eqIfGiven } from '../db/rows';
 import { users } from '../db/schema/accounts';
 import { referrals, withdrawals } from '../db/schema/earnings';
 import { requireHolder, requireNoPause } from '../family/permissions';
@@ -36,7 +37,7 @@ export const earningHandlers: Handlers<typeof earningRoutes> = {
   },
   'GET /withdrawals': (ctx, { user, query }) =>
     newestFirst(ctx.db.select().from(withdrawals).$dynamic(), {
-      where: eq(withdrawals.userId, user.id),
+      where: and(eq(withdrawals.userId, user.id), eqIfGiven(withdrawals.status, query.status)),
       by: withdrawals.number,
       numberOf: row => row.number,
       ...query,

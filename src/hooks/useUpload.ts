@@ -11,7 +11,10 @@ export type FileSource = 'camera' | 'library' | 'document';
 export function useUpload(
   send: (file: PickedFile, onProgress: (fraction: number) => void) => Promise<unknown>,
 ): Action<[FileSource | 'again']> & { progress: number; canRetry: boolean } {
-  const { pickers } = usePhone().device;
+  const {
+    device: { pickers },
+    pickerTurn,
+  } = usePhone();
   const [progress, setProgress] = useState(0);
   const [unsent, setUnsent] = useState<PickedFile>();
   const [picked] = useState(() => new Set<PickedFile>());
@@ -29,7 +32,9 @@ export function useUpload(
     const file =
       source === 'again'
         ? unsent
-        : await (source === 'document' ? pickers.document() : pickers.photo(source));
+        : await pickerTurn(() =>
+            source === 'document' ? pickers.document() : pickers.photo(source),
+          );
     if (!file) return;
     picked.add(file);
     await send(file, setProgress).catch((error: unknown) => {

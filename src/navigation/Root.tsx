@@ -41,7 +41,8 @@ export default function Root(): ReactNode {
   const phone = usePhone();
   const { active } = useStore(phone.roster);
   useForeground(awayMs => {
-    if (awayMs > RELOCK_AFTER) active?.pin.close();
+    // Removing a sheet from under an open picker would leave it stuck on iOS.
+    if (awayMs > RELOCK_AFTER) void phone.pickerTurn(async () => active?.pin.close());
     phone.wake();
   });
 

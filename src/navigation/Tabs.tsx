@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTracks } from '../hooks/queries/useGuidance';
+import { useSchoolLinks } from '../hooks/queries/useSchool';
 import { useUser } from '../hooks/useAccount';
 import ChatScreen from '../screens/chat/ChatScreen';
 import GuidanceScreen from '../screens/guidance/GuidanceScreen';
@@ -15,8 +16,9 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export default function Tabs(): ReactNode {
   const isParent = useUser().role === 'parent';
-  // Fetched once, right after signing in, so that the questionnaire never needs a connection.
+  // Fetched once, right after signing in, so that the questionnaire and the ID card open offline.
   useTracks(Infinity);
+  useSchoolLinks(Infinity);
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {isParent && <Tab.Screen name="Children" component={ChildrenScreen} />}

@@ -42,6 +42,8 @@ export class Phone {
   readonly api: Api;
   readonly queries: QueryClient;
   readonly reader: Reader;
+  /** Runs a system picker, or something that must wait for it to close. */
+  readonly pickerTurn = takingTurns();
   private readonly admitInTurn = takingTurns();
   private readonly fetchInTurn = takingTurns();
   private sharedPreferences: Preferences;

@@ -91,7 +91,6 @@ test('each bad amount or number gets its own message, and what was typed stays',
   await askFor(phone, '2000 F');
   await phone.tap('Confirm');
   await phone.see(errors.payout_number_abroad);
-  await phone.tap('Cancel');
   expect(await phone.control('Amount', 'textbox').inputValue()).toBe('2000 F');
   expect(await requestsOf(awa)).toEqual([]);
 });

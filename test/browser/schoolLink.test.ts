@@ -74,7 +74,7 @@ test('once the school ends a link, its records and files leave the phone', async
   await phone.control('Awa Traoré', 'img').waitFor();
   const held = async () => {
     const stored = await storedOn(phone);
-    return { marks: stored.includes('Mathématiques'), photo: stored.includes(`/${photoKey}`) };
+    return { marks: stored.includes('coefficient'), photo: stored.includes(`/${photoKey}`) };
   };
   await expect.poll(held).toEqual({ marks: true, photo: true });
   await school.call(`DELETE /school/links/${link.id}`);

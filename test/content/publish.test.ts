@@ -40,7 +40,7 @@ test('a first load publishes everything, and a second nothing', async () => {
   expect(brotliDecompressSync(brotli)).toEqual(gunzipSync(gzip));
   expect(JSON.parse(gunzipSync(gzip)).module).toMatchObject({ id: 'maths', version: 1 });
   expect(first.modules).toMatchObject([
-    { creditCost: 4, outline: { quizzes: [{ id: 'blanc.paper', questionCount: 30 }] } },
+    { creditCost: 4, outline: { quizzes: [{ id: 'blanc.paper', questionIds: { length: 30 } }] } },
     { creditCost: 0, listing: { grade: 9, sizeBytes: gzip.length + first.media[0].bytes.length } },
   ]);
 

@@ -5,7 +5,7 @@ import { openHome, see, tap, type } from './openApp';
 test('A catalogue on its way shows a skeleton', async () => {
   const { server } = await openHome();
   server.routes['GET /modules'] = () => new Promise(() => {});
-  await tap('Open the catalogue');
+  await tap('Maths');
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeBusy();
 });
 
@@ -21,7 +21,7 @@ test('A search with no results offers to clear the filters', async () => {
 test('A catalogue that the server fails to give names the cause, and can be tried again', async () => {
   const { server } = await openHome();
   const mend = server.refuse('GET /modules', 'database_unavailable');
-  await tap('Open the catalogue');
+  await tap('Maths');
   await see(/can’t reach its database/);
   mend();
   await tap('Try again');

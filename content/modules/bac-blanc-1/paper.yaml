@@ -1,6 +1,6 @@
 minutes: 60
 instructions: >-
-  Tu as 60 minutes pour 30 questions dans sept matières. Prends un brouillon ; la calculatrice est inutile.
+  Ce sujet compte 30 questions dans sept matières. Prends un brouillon ; la calculatrice est inutile.
   Certaines questions ont plusieurs bonnes réponses. Si tu bloques, avance et reviens ensuite.
   Le vrai Bac demande surtout de rédiger : ta note est une note d'entraînement.
 questions:

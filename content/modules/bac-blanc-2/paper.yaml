@@ -1,6 +1,6 @@
 minutes: 75
 instructions: >-
-  Ce sujet de 30 questions dure 75 minutes. Plusieurs calculs demandent deux étapes : pose-les au brouillon,
+  Ce sujet compte 30 questions. Plusieurs calculs demandent deux étapes : pose-les au brouillon,
   sans calculatrice. Certaines questions ont plusieurs bonnes réponses. Garde cinq minutes pour te relire.
   Ta note sert à guider tes révisions ; elle ne prédit pas ton résultat au Bac.
 questions:

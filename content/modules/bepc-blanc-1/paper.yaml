@@ -1,6 +1,6 @@
 minutes: 60
 instructions: >-
-  Tu as 60 minutes pour répondre à 30 questions de mathématiques, de français, de physique-chimie, de SVT,
+  Tu vas répondre à 30 questions de mathématiques, de français, de physique-chimie, de SVT,
   d'histoire-géographie et d'anglais. Prends un brouillon ; la calculatrice est inutile. Certaines questions ont
   plusieurs bonnes réponses. Le vrai BEPC demande surtout de rédiger : ta note est une note d'entraînement.
 questions:

@@ -1,6 +1,6 @@
 minutes: 60
 instructions: >-
-  Ce sujet compte 30 questions dans six matières, à traiter en 60 minutes, sans calculatrice. Plusieurs demandent
+  Ce sujet compte 30 questions dans six matières, à traiter sans calculatrice. Plusieurs demandent
   deux étapes : pose tes calculs au brouillon. Si tu bloques, avance et reviens ensuite. Certaines questions ont
   plusieurs bonnes réponses. La note sert à t'entraîner ; elle ne prédit pas ton résultat au BEPC.
 questions:

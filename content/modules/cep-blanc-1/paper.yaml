@@ -1,6 +1,6 @@
 minutes: 60
 instructions: >-
-  Tu as 60 minutes pour répondre à 30 questions de français, de mathématiques, de sciences et d'histoire-géographie.
+  Tu vas répondre à 30 questions de français, de mathématiques, de sciences et d'histoire-géographie.
   Prends un brouillon et calcule sans calculatrice. Certaines questions ont plusieurs bonnes réponses. Ta note est une
   note d'entraînement : au vrai CEP, tu devras aussi rédiger.
 questions:

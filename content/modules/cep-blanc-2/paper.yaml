@@ -1,6 +1,6 @@
 minutes: 60
 instructions: >-
-  Ce sujet compte 30 questions et dure 60 minutes. Plusieurs problèmes demandent deux calculs : pose-les au brouillon,
+  Ce sujet compte 30 questions. Plusieurs problèmes demandent deux calculs : pose-les au brouillon,
   sans calculatrice. Si tu bloques, passe à la suite et reviens plus tard. Certaines questions ont plusieurs bonnes
   réponses. La note sert à t'entraîner : elle n'annonce pas ton résultat au CEP.
 questions:

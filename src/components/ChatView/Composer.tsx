@@ -29,7 +29,7 @@ export default function Composer({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, stacked } = useTheme();
+  const { colors, stacked, textScale } = useTheme();
   const online = useOnline();
   const tooLong = text.trim().length > limits.messageLength;
   return (
@@ -51,7 +51,7 @@ export default function Composer({
           placeholderTextColor={colors.muted}
           allowFontScaling={false}
           multiline
-          numberOfLines={text.length > SHORT_LINE ? 4 : 1}
+          numberOfLines={text.includes('\n') || text.length * textScale > SHORT_LINE ? 4 : 1}
           value={text}
           onChangeText={onChange}
           style={styles.input}

@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { showToast } from '../../store/toast';
 import Button from '../Button';
 import DigitCells from '../DigitCells';
+import Notice from '../Notice';
 import Stack from '../Stack';
 import Text from '../Text';
 
@@ -27,7 +28,7 @@ export default function CodeEntry({ sentTo, onCode, onResend }: Props): ReactNod
     setSentAt(now);
     check.clearProblem();
     showToast(t('account.code.resent'));
-  });
+  }, 'inline');
 
   return (
     <Stack gap="xl">
@@ -38,6 +39,7 @@ export default function CodeEntry({ sentTo, onCode, onResend }: Props): ReactNod
         problem={check.problem}
         onFilled={check.run}
       />
+      <Notice tone="danger" message={resend.problem} />
       <Button
         look="outline"
         label={

@@ -1,43 +1,20 @@
-import { memo, useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../../theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { themedStyles } from '../../theme';
 
-const gradients = {
-  wash: {
-    across: 0,
-    stops: [
-      [0, 'washTop'],
-      [0.3, 'washMiddle'],
-      [1, 'page'],
-    ],
-  },
-  cream: {
-    across: 1,
-    stops: [
-      [0, 'creamStart'],
-      [1, 'creamEnd'],
-    ],
-  },
-} as const;
+/** Fills its parent, behind the content. Android would draw an SVG into a bitmap as large as the screen. */
+export default function Gradient({ name }: { name: 'wash' | 'cream' }): ReactNode {
+  return <View aria-hidden style={[StyleSheet.absoluteFill, useStyles()[name]]} />;
+}
 
-/** Fills its parent, behind the content. */
-export default memo(function Gradient({ name }: { name: keyof typeof gradients }): ReactNode {
-  const { colors } = useTheme();
-  const id = useId();
-  const { across, stops } = gradients[name];
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={id} x1={0} y1={0} x2={across} y2={1}>
-            {stops.map(([offset, color]) => (
-              <Stop key={offset} offset={offset} stopColor={colors[color]} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width={100} height={100} fill={`url(#${id})`} />
-      </Svg>
-    </View>
-  );
-});
+/** React Native and the browser name the property differently. */
+function painted(backgroundImage: string): ViewStyle & { backgroundImage: string } {
+  return { backgroundImage, experimental_backgroundImage: backgroundImage };
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  wash: painted(
+    `linear-gradient(180deg, ${colors.washTop}, ${colors.washMiddle} 30%, ${colors.page})`,
+  ),
+  cream: painted(`linear-gradient(135deg, ${colors.creamStart}, ${colors.creamEnd})`),
+}));

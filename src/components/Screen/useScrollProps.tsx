@@ -16,6 +16,8 @@ export function useScrollProps(
   return {
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
+    // Android closes a sheet whose row it has detached, as when the keyboard pushes it out of view.
+    removeClippedSubviews: false,
     contentContainerStyle: {
       ...pageWidth,
       flexGrow: 1,

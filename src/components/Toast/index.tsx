@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../store/toast';
-import { radius, shadow, space, TAB_BAR_HEIGHT, useTheme } from '../../theme';
+import { radius, shadow, space, useTheme } from '../../theme';
 import Icon from '../Icon';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -11,10 +11,11 @@ import Text from '../Text';
 const BASE_MS = 2000;
 const MS_PER_CHARACTER = 45;
 
+/** At the top, where no keyboard can cover it. */
 export default function Toast(): ReactNode {
   const { toast } = useToast();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -28,7 +29,7 @@ export default function Toast(): ReactNode {
   if (!toast) return null;
   const good = toast.tone === 'success';
   return (
-    <View style={[styles.dock, { bottom: bottom + TAB_BAR_HEIGHT + space.xxl }]}>
+    <View style={[styles.dock, { top: top + space.sm }]}>
       <Stack
         row
         gap="sm"

@@ -14,6 +14,6 @@ export function useReferrals(cursor?: string): UseQueryResult<Reply<'GET /referr
   return useApiQuery('GET /referrals', { query: { cursor } }, checked);
 }
 
-export function useWithdrawals(): ListQuery<Withdrawal> {
-  return useApiList('GET /withdrawals', { query: {} }, checked);
+export function useWithdrawals(status?: Withdrawal['status']): ListQuery<Withdrawal> {
+  return useApiList('GET /withdrawals', { query: { status } }, checked);
 }

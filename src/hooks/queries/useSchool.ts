@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Reply } from '../../../contract/api';
 import type { LinkedChild, SchoolLink, StudentRecords } from '../../../contract/api/school';
-import { SECOND } from '../../../contract/time';
+import { MINUTE, SECOND } from '../../../contract/time';
 import { useAccount } from '../useAccount';
 import { useInterval } from '../useInterval';
 import { usePhone } from '../usePhone';
@@ -26,7 +26,7 @@ function fileKeysOf(students: { records?: StudentRecords }[] = []): string[] {
 }
 
 /** Kept on the phone. A file leaves it with the last record that names it. */
-export function useSchoolLinks(): UseQueryResult<SchoolLinks> {
+export function useSchoolLinks(staleTime: number = 10 * MINUTE): UseQueryResult<SchoolLinks> {
   const account = useAccount();
   const { files } = usePhone().device;
   return useQuery({
@@ -41,6 +41,7 @@ export function useSchoolLinks(): UseQueryResult<SchoolLinks> {
     },
     meta: { keep: true },
     gcTime: Infinity,
+    staleTime,
   });
 }
 

@@ -83,7 +83,7 @@ export default function CoachScreen({ navigation }: ScreenProps<'Coach'>): React
       >
         {turn => <CoachTurn turn={turn} onReport={() => setReportedId(turn.id)} />}
       </ChatView>
-      {quote && focused && (
+      {quote && focused && !reportedId && (
         <CostSheet
           item={t('ai.coach.beyondCap')}
           cost={quote.cost}

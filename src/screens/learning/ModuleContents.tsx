@@ -52,7 +52,7 @@ export default function ModuleContents({
           icon="listChecks"
           tone={locked ? 'neutral' : 'info'}
           title={t('learning.quizNumber', { number: index + 1 })}
-          detail={t('learning.questions', { count: quiz.questionCount })}
+          detail={t('learning.questions', { count: quiz.questionIds.length })}
           value={latest && <Pill tone="info" label={`${latest.score}/${latest.answers.length}`} />}
           onPress={locked ? undefined : () => navigation.navigate('Quiz', { quizId: quiz.id })}
         />

@@ -8,7 +8,7 @@ import { details, formatDuration } from '../../i18n/format';
 import { allowedMinutes } from '../../offline/paper';
 
 export default function PaperOverview({
-  questionCount,
+  questionIds,
   minutes = 0,
 }: Outline['quizzes'][number]): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function PaperOverview({
       <Row
         icon="timer"
         tone="warning"
-        title={details(t('learning.questions', { count: questionCount }), duration)}
+        title={details(t('learning.questions', { count: questionIds.length }), duration)}
         detail={t('learning.paper.timed')}
       />
       <Row

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Withdrawal } from '../../../contract/api/earnings';
 import { formatMoney } from '../../../contract/rules/money';
 import { findWallet } from '../../../contract/wallets';
 import BalanceCard from '../../components/BalanceCard';
 import Card from '../../components/Card';
+import FilterChip from '../../components/FilterChip';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
@@ -24,11 +26,15 @@ const statusTones = {
   failed: 'danger',
 } as const;
 
+const statuses = Object.keys(statusTones) as Withdrawal['status'][];
+
 export default function WithdrawScreen(): ReactNode {
   const { t, i18n } = useTranslation();
   const account = useAccount();
   const referrals = useReferrals();
   const withdrawals = useWithdrawals();
+  const [wanted, setWanted] = useState<Withdrawal['status']>();
+  const listed = useWithdrawals(wanted);
   const { payout, earnings = 0 } = referrals.data ?? {};
   const oneIsOpen = withdrawals.data?.some(
     ({ status }) => status === 'requested' || status === 'processing',
@@ -43,7 +49,7 @@ export default function WithdrawScreen(): ReactNode {
   return (
     <Screen fixed title={t('money.withdraw.title')}>
       <PagedList
-        query={withdrawals}
+        query={listed}
         onRefresh={() => account.refresh('GET /referrals', 'GET /withdrawals')}
         header={
           <Stack gap="xl">
@@ -56,7 +62,18 @@ export default function WithdrawScreen(): ReactNode {
             ) : (
               <WithdrawForm {...payout} earnings={earnings} latestId={withdrawals.data?.[0]?.id} />
             )}
-            <Section title={t('money.withdraw.requests')} />
+            <Stack row wrap justify="space-between">
+              <Section title={t('money.withdraw.requests')} />
+              <FilterChip
+                label={t('money.withdraw.byStatus')}
+                options={statuses.map(value => ({
+                  value,
+                  label: t(`money.withdraw.status.${value}`),
+                }))}
+                value={wanted}
+                onChange={setWanted}
+              />
+            </Stack>
           </Stack>
         }
         empty={<Text color="muted">{t('money.withdraw.none')}</Text>}

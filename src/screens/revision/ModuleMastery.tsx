@@ -10,8 +10,6 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useModuleOutline } from '../../hooks/queries/useModules';
-import { useDownload } from '../../hooks/useDownloads';
-import { useAttempts } from '../../hooks/useProgress';
 import type { Knowledge } from '../../hooks/useRevision';
 import { masteryOf } from '../../offline/revision/memory';
 
@@ -41,16 +39,12 @@ export default function ModuleMastery({
 }): ReactNode {
   const { t } = useTranslation();
   const outline = useModuleOutline(moduleId);
-  const download = useDownload(moduleId);
-  const attempts = useAttempts(moduleId);
+
   const [open, setOpen] = useState(false);
   if (!outline?.lessons.length) return null;
 
-  // Without the download, as on a new phone, the latest attempt names the questions.
   const questionIds = (quizId: string): string[] =>
-    download?.items.filter(({ parentId }) => parentId === quizId).map(({ id }) => id) ??
-    attempts.find(attempt => attempt.quizId === quizId)?.answers.map(answer => answer.questionId) ??
-    [];
+    outline.quizzes.find(({ id }) => id === quizId)?.questionIds ?? [];
   const lessons = outline.lessons.map(lesson => ({
     ...lesson,
     mastery: masteryOf(questionIds(quizIdOf(lesson.id)), memories, today),
