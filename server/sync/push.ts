@@ -1,9 +1,9 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, sql } from 'drizzle-orm';
 import type { SyncOutcome, SyncRequest, Work } from '../../contract/api/sync';
 import { Failure, type ErrorCode } from '../../contract/errors';
 import { correctTimes } from '../../contract/rules/merging';
 import type { SignedIn } from '../accounts/sessions';
-import { editProfile, isLivingUser } from '../accounts/users';
+import { editProfile, isLivingUser, readUser } from '../accounts/users';
 import type { Context } from '../context';
 import { given, one, prepared } from '../db/rows';
 import { sessions, users, type UserRow } from '../db/schema/accounts';
@@ -36,45 +36,37 @@ function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
   }
 }
 
-/** Locks the user, then writes a receipt for each id that has none. */
+/**
+ * Takes a number for each item, which locks the user. In the same round trip it then dates the
+ * phone's latest work, and writes a receipt for each id that has none.
+ */
 const openBatch = prepared(db => {
-  const owner = db
-    .$with('owner')
-    .as(
-      db
-        .select({ id: users.id, syncSeq: users.syncSeq })
-        .from(users)
-        .where(isLivingUser)
-        .for('no key update'),
-    );
-  const receipts = db.$with('receipts').as(
+  const ids = sql`${given('ids')}::uuid[]`;
+  const owner = db.$with('owner').as(
     db
-      .insert(syncReceipts)
-      .select(sql`select id, unnest(${given('ids')}::uuid[]) from ${owner}`)
-      .onConflictDoNothing()
-      .returning(),
+      .update(users)
+      .set({ syncSeq: sql`${users.syncSeq} + cardinality(${ids})` })
+      .where(isLivingUser)
+      .returning({ id: users.id, syncSeq: users.syncSeq }),
   );
-  return db
-    .with(owner, receipts)
-    .select({ lastSeq: owner.syncSeq, newIds: sql<string[]>`array(select id from ${receipts})` })
-    .from(owner)
-    .prepare('open_batch');
-});
-
-const closeBatch = prepared(db => {
   const phone = db.$with('phone').as(
     db
       .update(sessions)
       .set({ workedAt: sql`${given('workedAt')}` })
-      .where(eq(sessions.id, given('sessionId'))),
+      .where(and(eq(sessions.id, given('sessionId')), exists(db.select().from(owner)))),
+  );
+  const receipts = db.$with('receipts').as(
+    db
+      .insert(syncReceipts)
+      .select(sql`select id, unnest(${ids}) from ${owner}`)
+      .onConflictDoNothing()
+      .returning(),
   );
   return db
-    .with(phone)
-    .update(users)
-    .set({ syncSeq: sql`${given('syncSeq')}` })
-    .where(eq(users.id, given('userId')))
-    .returning()
-    .prepare('close_batch');
+    .with(owner, phone, receipts)
+    .select({ syncSeq: owner.syncSeq, newIds: sql<string[]>`array(select id from ${receipts})` })
+    .from(owner)
+    .prepare('open_batch');
 });
 
 /** Does each item once, however often it is sent. */
@@ -95,16 +87,17 @@ export async function push(
 
   const userId = user.id;
   const ids = items.map(({ id }) => id);
-  const { lastSeq, newIds } = await openBatch(tx.db).execute({ userId, ids }).then(one);
+  const batch = { userId, ids, sessionId: session.id, workedAt: times.at(-1) };
+  const { syncSeq, newIds } = await openBatch(tx.db).execute(batch).then(one);
+  const firstSeq = syncSeq - items.length + 1;
   const unseen = new Set(newIds);
   const refusals = new Map<string, ErrorCode>();
-  let syncSeq = lastSeq;
 
   for (const [index, { id, work }] of items.entries()) {
     if (!unseen.delete(id)) continue;
     try {
       if (!work) throw new Failure('work_malformed');
-      await perform(tx, work, { id, userId, seq: ++syncSeq, at: times[index] ?? tx.now() });
+      await perform(tx, work, { id, userId, seq: firstSeq + index, at: times[index] ?? tx.now() });
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
       refusals.set(id, error.code);
@@ -116,9 +109,9 @@ export async function push(
       .delete(syncReceipts)
       .where(and(eq(syncReceipts.userId, userId), inArray(syncReceipts.id, [...refusals.keys()])));
   }
-  const progress = { userId, syncSeq, sessionId: session.id, workedAt: times.at(-1) };
+  const editsProfile = items.some(({ work }) => work?.kind === 'profile');
   return {
-    user: await closeBatch(tx.db).execute(progress).then(one),
+    user: editsProfile ? await readUser(tx, userId) : { ...user, syncSeq },
     results: ids.map(id => ({ id, refusal: refusals.get(id) })),
   };
 }
