@@ -1,6 +1,7 @@
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 import { validate as isUuid } from 'uuid';
-import type { Attempt } from '../../contract/api/learning';
+import type { Attempt, Completion, Review } from '../../contract/api/learning';
 import type { Outline } from '../../contract/api/modules';
 import { moduleIdOf } from '../../contract/rules/outline';
 import { useRecords } from './useAccount';
@@ -17,32 +18,30 @@ export function useAttempts(moduleId?: string): Attempt[] {
   );
 }
 
+// Remembered outside the hook, because several cards of Home each ask.
+const studiedModuleIds = memoizeOne(
+  (
+    attempts: Record<string, Attempt>,
+    completions: Record<string, Completion>,
+    reviews: Record<string, Review>,
+  ) => {
+    const latest = new Map<string, string>();
+    const note = (partId: string, at: string): void =>
+      void (at > (latest.get(partId) ?? '') && latest.set(partId, at));
+    Object.values(attempts).forEach(attempt => note(attempt.quizId, attempt.submittedAt));
+    Object.values(completions).forEach(completion => note(completion.id, completion.completedAt));
+    Object.values(reviews).forEach(review => note(review.itemId, review.reviewedAt));
+    const owners = [...latest]
+      .sort(([, a], [, b]) => (a < b ? 1 : -1))
+      .map(([id]) => moduleIdOf(id));
+    // A flashcard's id starts with its studio set's.
+    return [...new Set(owners)].filter(id => !isUuid(id));
+  },
+);
+
 /** The modules that the user has worked in, the latest first. */
 export function useStudiedModuleIds(): string[] {
-  const attempts = useRecords('attempts');
-  const completions = useRecords('completions');
-  const reviews = useRecords('reviews');
-  return useMemo(() => {
-    const work = [
-      ...Object.values(attempts).map(({ quizId, submittedAt }) => ({
-        partId: quizId,
-        at: submittedAt,
-      })),
-      ...Object.values(completions).map(({ id, completedAt }) => ({ partId: id, at: completedAt })),
-      ...Object.values(reviews).map(({ itemId, reviewedAt }) => ({
-        partId: itemId,
-        at: reviewedAt,
-      })),
-    ];
-    const latest = new Map<string, string>();
-    for (const { partId, at } of work) {
-      const moduleId = moduleIdOf(partId);
-      if (at > (latest.get(moduleId) ?? '')) latest.set(moduleId, at);
-    }
-    // A flashcard's id starts with its studio set's.
-    const modules = [...latest].filter(([id]) => !isUuid(id));
-    return modules.sort(([, a], [, b]) => (a < b ? 1 : -1)).map(([id]) => id);
-  }, [attempts, completions, reviews]);
+  return studiedModuleIds(useRecords('attempts'), useRecords('completions'), useRecords('reviews'));
 }
 
 export function useLessonProgress(lessons: Outline['lessons']): {

@@ -32,6 +32,7 @@ export async function openNetwork(serverUrl) {
 
   relay.on('upgrade', async ({ url, headers }, socket) => {
     socket.on('error', () => socket.destroy());
+    network.sockets++;
     if (await network.fault(`GET ${url}`)) return socket.destroy();
     const onward = connect(new URL(network.serverUrl).port, '127.0.0.1');
     const fields = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
@@ -43,6 +44,7 @@ export async function openNetwork(serverUrl) {
     ...(await listen(relay)),
     serverUrl,
     requests: [],
+    sockets: 0,
     fault: () => undefined,
     goDown() {
       network.fault = () => 'drop';

@@ -11,6 +11,7 @@ import { usePhone, usePreferences } from '../../hooks/usePhone';
 import i18n from '../../i18n';
 import { ThemeContext, type Theme } from '../../theme';
 import { palettes } from '../../theme/colors';
+import { LanguageContext } from '../RichText/material';
 
 const LARGE_TEXT = 1.3;
 
@@ -49,7 +50,7 @@ export default function Appearance({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      {children}
+      <LanguageContext value={language}>{children}</LanguageContext>
     </ThemeContext>
   );
 }

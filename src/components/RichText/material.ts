@@ -1,18 +1,16 @@
 import { createContext, use, useCallback } from 'react';
 import type { Language } from '../../../contract/schooling';
-import { useLanguage } from '../../hooks/useOptions';
 import type { Material } from '../../offline/library';
 import { spokenText } from '../../utils/spokenText';
 
 /** The formulas and figures of the module on screen. AI text has none. */
 export const MaterialContext = createContext<Material | undefined>(undefined);
 
-/** The language of text that belongs to no module, where it may differ from the user's. */
-export const LanguageContext = createContext<Language | undefined>(undefined);
+/** The language of text that belongs to no module: the user's, or that of a studio set. */
+export const LanguageContext = createContext<Language>('fr');
 
 export function useContentLanguage(): Language {
-  const ownLanguage = useLanguage();
-  return use(MaterialContext)?.module.language ?? use(LanguageContext) ?? ownLanguage;
+  return use(MaterialContext)?.module.language ?? use(LanguageContext);
 }
 
 /** Gives a function that words Markdown as it should be heard. */

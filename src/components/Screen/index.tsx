@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageWidth, space, themedStyles } from '../../theme';
@@ -33,6 +33,10 @@ export default function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    if (page !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [page]);
   const scrollProps = useScrollProps('xl', onRefresh);
   return (
     <KeyboardAvoidingView
@@ -47,7 +51,7 @@ export default function Screen({
           {children}
         </Stack>
       ) : (
-        <ScrollView key={page} {...scrollProps}>
+        <ScrollView ref={scroller} {...scrollProps}>
           {children}
         </ScrollView>
       )}

@@ -42,7 +42,7 @@ function Flashcards({ title, cards }: StudioSet): ReactNode {
   return (
     <Screen plain title={title} page={card.id}>
       <StepCounter index={verdicts.length} total={cards.length} />
-      <FlashcardView card={card} onJudged={known => judge.run(card.id, known)} />
+      <FlashcardView key={card.id} card={card} onJudged={known => judge.run(card.id, known)} />
     </Screen>
   );
 }
