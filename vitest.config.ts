@@ -12,6 +12,8 @@ const shared = {
 export default defineConfig({
   test: {
     globalSetup: 'test/support/loadTemplate.ts',
+    // Most of a test is spent waiting on PostgreSQL or Chromium.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -28,7 +28,7 @@ async function openReportCard() {
     /** Coming back to the app makes its next request. */
     async revokeAndReturn() {
       await school.call(`DELETE /school/parent-links/${parentLink.id}`);
-      await phone.page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
+      await phone.leaveAndReturn();
     },
     async tracesLeft() {
       const stored = await storedOn(phone);

@@ -97,6 +97,14 @@ export class BrowserPhone {
     await this.page.evaluate("dispatchEvent(new Event('online'))");
   }
 
+  /** Sends the app to the background, and brings it back. */
+  leaveAndReturn() {
+    return this.page.evaluate(`for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }`);
+  }
+
   /** Kills the app and opens it again. */
   restart() {
     return this.page.reload();
