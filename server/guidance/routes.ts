@@ -34,8 +34,9 @@ async function findOpportunities(
   if (!matches) return pageFrom(all, number);
 
   const candidate = and(filter, isOlderThan(number, cursor));
+  // Given a limit that it cannot see, PostgreSQL plans to stop early rather than to sort.
   const recent = await pageFrom(
-    sql`(select * from ${all} where ${candidate} order by number desc limit ${RECENT_ARTICLES}) as ${all}`,
+    sql`(select * from ${all} where ${candidate} order by number desc limit (select ${RECENT_ARTICLES}::int)) as ${all}`,
     number,
   );
   // Adding zero keeps PostgreSQL from walking an index of numbers.

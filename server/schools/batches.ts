@@ -122,11 +122,13 @@ export function saveBatch<Table extends RecordTable>(
       table,
       rows.map(row => ({ ...row, schoolId })),
     );
-    await keepFiles(
-      tx,
-      rows.flatMap(row => row.fileKey ?? []),
-    );
-    await discardReplacedFiles(tx, schoolId, [...new Set(rows.map(row => row.studentNumber))]);
+    if ('fileKey' in table) {
+      await keepFiles(
+        tx,
+        rows.flatMap(row => row.fileKey ?? []),
+      );
+      await discardReplacedFiles(tx, schoolId, [...new Set(rows.map(row => row.studentNumber))]);
+    }
     return { saved: rows.length, rejected };
   });
 }
