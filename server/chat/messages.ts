@@ -9,7 +9,7 @@ import { afterCommit, inTransaction, type Context } from '../context';
 import { countUse } from '../counters';
 import { given, one, prepared, preparedInsert } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
-import { members, messages, threads, type MessageRow, type ThreadRow } from '../db/schema/chat';
+import { messages, threads, type MessageRow, type ThreadRow } from '../db/schema/chat';
 import { files, type FileRow } from '../db/schema/files';
 import type { StaffRow } from '../db/schema/staff';
 import { inspectUpload } from '../files/inspect';

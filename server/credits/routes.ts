@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { creditRoutes } from '../../contract/api/credits';
+import type { creditRoutes } from '../../contract/api/credits';
 import { inTransaction } from '../context';
 import { creditTxns } from '../db/schema/credits';
 import type { Handlers } from '../http/handlers';

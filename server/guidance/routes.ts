@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, gte, ne, not, sql, sum, type SQL } from 'drizzle-orm';
-import { guidanceRoutes, type OpportunityDetail, type Track } from '../../contract/api/guidance';
+import type { guidanceRoutes, OpportunityDetail, Track } from '../../contract/api/guidance';
 import type { Language } from '../../contract/schooling';
 import type { Context } from '../context';
 import { eqIfGiven, one } from '../db/rows';

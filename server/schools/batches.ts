@@ -1,8 +1,8 @@
 import { and, eq, getTableColumns, inArray, isNull, notExists, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { BatchOutcome } from '../../contract/api/schoolPlatform';
-import { recordKey } from '../../contract/api/schoolRows';
+import type { recordKey } from '../../contract/api/schoolRows';
 import { inTransaction, type Context } from '../context';
 import { files, type FileRow } from '../db/schema/files';
 import {

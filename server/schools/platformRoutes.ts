@@ -1,6 +1,6 @@
 // The school's own average prevails where it gives one.
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { schoolPlatformRoutes } from '../../contract/api/schoolPlatform';
+import type { schoolPlatformRoutes } from '../../contract/api/schoolPlatform';
 import {
   attendanceRow,
   documentRow,

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { schoolRoutes } from '../../contract/api/school';
+import type { schoolRoutes } from '../../contract/api/school';
 import { inTransaction } from '../context';
 import { limitGuesses } from '../counters';
 import { one } from '../db/rows';

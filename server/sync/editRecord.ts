@@ -2,7 +2,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { Failure } from '../../contract/errors';
 import { laterFields } from '../../contract/rules/merging';
 import type { Context } from '../context';
-import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
+import type { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
 import type { Stamp } from './stamp';
 
 type Editable = typeof pathSteps | typeof savedItems | typeof vaeChecks;
