@@ -1,4 +1,6 @@
 module.exports = {
+  // Each worker would compile React Native for itself.
+  maxWorkers: 1,
   preset: '@react-native/jest-preset',
   roots: ['test/screens'],
   testTimeout: 60_000,
@@ -7,5 +9,5 @@ module.exports = {
   setupFilesAfterEnv: ['./test/screens/setup.ts'],
   // These packages are published as source or as ES modules.
   transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: ['node_modules/(?![^/]*react-(native|navigation)|uuid/)'],
+  transformIgnorePatterns: ['node_modules/(?![^/]*react-(native|navigation)|uuid|memoize-one/)'],
 };
