@@ -35,12 +35,6 @@ export interface AccountParts {
 /** The preferences that each person on a phone sets for themselves. */
 export type Tastes = Partial<Pick<Preferences, 'appearance' | 'speechRate'>>;
 
-/** Everyone who has rows on the phone, signed in or not. */
-export async function storedUserIds(storage: Device['storage']): Promise<string[]> {
-  const paths = (await storage.getAllKeys()).map(key => key.split('/'));
-  return [...new Set(paths.flatMap(([, area, id]) => (area === 'users' && id ? [id] : [])))];
-}
-
 /** All that belongs to one signed-in user. Accounts share nothing, so no reply can land in another's. */
 export class Account {
   readonly clock: Clock;

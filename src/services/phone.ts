@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import type { Tokens, User } from '../../contract/api/accounts';
 import { SECOND } from '../../contract/time';
 import type { Device } from '../device';
@@ -7,12 +7,14 @@ import type { Clock } from '../device/clock';
 import { Library } from '../offline/library';
 import { LocalStore } from '../offline/localStore';
 import { createNetworkStore } from '../store/network';
-import { defaultPreferences, type Preferences } from '../store/preferences';
+import type { Preferences } from '../store/preferences';
 import { inBackground } from '../utils/inBackground';
 import { takingTurns } from '../utils/takingTurns';
-import { Account, storedUserIds } from './account';
+import { Account } from './account';
 import { Api } from './api';
+import { deletedUserIds } from './deletedUsers';
 import { gatherFamily } from './family';
+import { createPreferencesStore, type PreferencesStore } from './preferences';
 import { createQueryClient } from './queryClient';
 import { Reader } from './reader';
 import type { ServerLink } from './serverLink';
@@ -36,7 +38,7 @@ export class Phone {
   readonly clock: Clock;
   readonly network = createNetworkStore();
   readonly roster = createStore<Roster>(() => ({ accounts: [] }));
-  readonly preferences: StoreApi<Preferences>;
+  readonly preferences: PreferencesStore;
   readonly library: Library;
   /** For the routes that need no sign-in. */
   readonly api: Api;
@@ -46,7 +48,6 @@ export class Phone {
   readonly pickerTurn = takingTurns();
   private readonly admitInTurn = takingTurns();
   private readonly fetchInTurn = takingTurns();
-  private sharedPreferences: Preferences;
   private readonly store: LocalStore;
   private subscriptions: (() => void)[] = [];
 
@@ -55,8 +56,7 @@ export class Phone {
     this.server = server;
     this.clock = clock;
     this.store = new LocalStore(device.storage);
-    this.sharedPreferences = defaultPreferences(device.locale);
-    this.preferences = createStore(() => this.sharedPreferences);
+    this.preferences = createPreferencesStore(this.store, device.locale);
     this.library = new Library(this.store.within('library'), device.files);
     this.reader = new Reader(device.speech, () => this.preferences.getState().speechRate);
     this.api = new Api(this, device.files);
@@ -65,15 +65,15 @@ export class Phone {
 
   /** Reads the phone's storage. It waits for no request. */
   async start(): Promise<void> {
-    const [saved, preferences] = await Promise.all([
+    const [saved] = await Promise.all([
       this.store.get<{ ids: string[]; activeId?: string }>('roster'),
-      this.store.get<Preferences>('preferences'),
+      this.preferences.load(),
       this.library.load(),
     ]);
     const accounts = await Promise.all((saved?.ids ?? []).map(id => this.openAccount(id)));
-    this.sharedPreferences = { ...this.sharedPreferences, ...preferences };
-    this.roster.setState({ accounts, active: accounts.find(({ id }) => id === saved?.activeId) });
-    this.showPreferences();
+    const active = accounts.find(({ id }) => id === saved?.activeId);
+    this.roster.setState({ accounts, active });
+    this.preferences.showFor(active);
 
     this.subscriptions = [
       this.device.connectivity.subscribe(connected => {
@@ -100,12 +100,8 @@ export class Phone {
     this.roster.getState().accounts.forEach(account => account.stop());
   }
 
-  async setPreferences(changes: Partial<Preferences>): Promise<void> {
-    const { active } = this.roster.getState();
-    this.preferences.setState(changes);
-    if (active && (changes.appearance || changes.speechRate)) return active.keepTastes(changes);
-    this.sharedPreferences = { ...this.sharedPreferences, ...changes };
-    await this.store.set({ preferences: this.sharedPreferences });
+  setPreferences(changes: Partial<Preferences>): Promise<void> {
+    return this.preferences.save(changes, this.roster.getState().active);
   }
 
   find(id: string): Account | undefined {
@@ -182,10 +178,8 @@ export class Phone {
 
   /** Unsent work waits for its owner's return, which a deleted one will never make. */
   private async eraseDeleted(): Promise<void> {
-    const absent = (await storedUserIds(this.device.storage)).filter(id => !this.find(id));
-    if (absent.length === 0) return;
-    const { ids } = await this.api.call('POST /auth/deleted', { body: { ids: absent } });
-    for (const id of ids) await this.createAccount(id).forget({ unsentWork: 'erase' });
+    for (const id of await deletedUserIds(this))
+      await this.createAccount(id).forget({ unsentWork: 'erase' });
   }
 
   private async dropRefused(account: Account): Promise<void> {
@@ -214,14 +208,9 @@ export class Phone {
     return account;
   }
 
-  private showPreferences(): void {
-    const { active } = this.roster.getState();
-    this.preferences.setState({ ...this.sharedPreferences, ...active?.tastes });
-  }
-
   private async setRoster({ accounts, active }: Roster): Promise<void> {
     this.roster.setState({ accounts, active });
-    this.showPreferences();
+    this.preferences.showFor(active);
     // Removing needs no room on a full disk.
     if (accounts.length === 0) return this.store.remove(['roster']);
     await this.store.set({ roster: { ids: accounts.map(({ id }) => id), activeId: active?.id } });
