@@ -1,6 +1,5 @@
-import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { Hono } from 'hono';
-import type { JSX } from 'hono/jsx/jsx-runtime';
 import { z } from 'zod';
 import { line, optionalText, text, uuid } from '../../../contract/api/fields';
 import { countries } from '../../../contract/countries';
@@ -10,24 +9,19 @@ import { cleanCode } from '../../../contract/rules/text';
 import { parseContact, parseEmail } from '../../accounts/contact';
 import { attachContact } from '../../accounts/contactChange';
 import { suspendUser } from '../../accounts/sessions';
-import { isDormant } from '../../accounts/signIn';
 import { lockUser, readUser, updateUser } from '../../accounts/users';
 import type { Context } from '../../context';
 import { moveCredits } from '../../credits/ledger';
 import { onDuplicate } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
-import { creditTxns } from '../../db/schema/credits';
-import { withdrawals } from '../../db/schema/earnings';
 import { payoutTerms } from '../../earnings/referrals';
 import { parseInput } from '../../http/errors';
-import { action, adminsOnly, audit, idIn, type ConsoleEnv, type Desk, type Visit } from '../desk';
+import { action, adminsOnly, audit, idIn, type ConsoleEnv, type Desk } from '../desk';
 import { Badge, Facts, localTime, Panel, Table } from '../ui/blocks';
 import { Form, Input } from '../ui/forms';
 import { show } from '../ui/layout';
 import { learnerFacts } from '../ui/learnerFacts';
-
-const RECENT = 20;
-const LARGEST_GRANT = 1000;
+import { LARGEST_GRANT, Measures, Movements } from '../ui/userPanels';
 
 /** Exact matches alone, so that the console can't be used to browse children. */
 function matchingUsers(ctx: Context, typed: string): Promise<UserRow[]> {
@@ -51,122 +45,6 @@ function matchingUsers(ctx: Context, typed: string): Promise<UserRow[]> {
         or(byId, eq(users.referralCode, cleanCode(typed)), ...byContact),
       ),
     );
-}
-
-async function Movements({
-  user,
-  visit,
-}: {
-  user: UserRow;
-  visit: Visit;
-}): Promise<Awaited<JSX.Element>> {
-  const { ctx, say, language } = visit.var;
-  const none = say('Aucun mouvement.', 'Nothing yet.');
-  return (
-    <>
-      <Panel title={say('Derniers mouvements de crédits', 'Latest credit movements')}>
-        <Table
-          rows={await ctx.db
-            .select()
-            .from(creditTxns)
-            .where(eq(creditTxns.userId, user.id))
-            .orderBy(desc(creditTxns.id))
-            .limit(RECENT)}
-          empty={none}
-          columns={[
-            ['Date', row => localTime(row.createdAt)],
-            [
-              say('Motif', 'Reason'),
-              row => (
-                <>
-                  <code>{row.reason}</code> {row.moduleTitle}
-                </>
-              ),
-            ],
-            [say('Crédits', 'Credits'), row => row.delta],
-          ]}
-        />
-      </Panel>
-      <Panel title={say('Derniers retraits', 'Latest withdrawals')}>
-        <Table
-          rows={await ctx.db
-            .select()
-            .from(withdrawals)
-            .where(eq(withdrawals.userId, user.id))
-            .orderBy(desc(withdrawals.number))
-            .limit(RECENT)}
-          empty={none}
-          columns={[
-            ['Date', row => localTime(row.createdAt)],
-            [say('Montant', 'Amount'), row => formatMoney(row.amount, row.currency, language)],
-            [
-              say('État', 'Status'),
-              row => (
-                <>
-                  <code>{row.status}</code> {row.operatorReference ?? row.failureReason}
-                </>
-              ),
-            ],
-          ]}
-        />
-      </Panel>
-    </>
-  );
-}
-
-function Measures({ user, visit }: { user: UserRow; visit: Visit }): JSX.Element {
-  const { ctx, say, me } = visit.var;
-  const path = `/console/users/${user.id}`;
-  const reason = <Input label={say('Motif', 'Reason')} name="reason" />;
-  return (
-    <Panel title="Actions">
-      {me.role === 'admin' && (
-        <Form action={`${path}/grant`} submit={say('Offrir des crédits', 'Grant credits')}>
-          <input type="hidden" name="requestId" value={crypto.randomUUID()} />
-          <Input
-            label={say('Crédits', 'Credits')}
-            name="credits"
-            type="number"
-            min={1}
-            max={LARGEST_GRANT}
-          />
-          {reason}
-        </Form>
-      )}
-      {user.phone && isDormant(ctx, user) && (
-        <Form
-          action={`${path}/wake`}
-          submit={say('Confirmer le propriétaire du numéro', 'Confirm the number’s owner')}
-          look="quiet"
-        >
-          {reason}
-        </Form>
-      )}
-      {me.role === 'admin' && user.formerPhone && !user.phone && !user.email && (
-        <Form
-          action={`${path}/recover`}
-          submit={say('Rendre le compte', 'Give the account back')}
-          look="quiet"
-        >
-          <Input label="E-mail" name="email" type="email" />
-          {reason}
-        </Form>
-      )}
-      {user.suspendedAt ? (
-        <Form
-          action={`${path}/reinstate`}
-          submit={say('Lever la suspension', 'Lift the suspension')}
-          look="quiet"
-        >
-          {reason}
-        </Form>
-      ) : (
-        <Form action={`${path}/suspend`} submit={say('Suspendre', 'Suspend')} look="danger">
-          {reason}
-        </Form>
-      )}
-    </Panel>
-  );
 }
 
 const reasoned = { id: uuid, reason: line(300) };
