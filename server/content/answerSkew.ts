@@ -1,4 +1,5 @@
 import type { Question } from '../../contract/api/modules';
+import { sum } from '../../contract/rules/numbers';
 
 /** How often a fair module may fail each of the two checks by bad luck. */
 const SIGNIFICANCE = 0.01;
@@ -25,10 +26,6 @@ function oddsOf(trials: Trial[]): { soFew: number; soMany: number; tally: string
     soMany: sum(odds.slice(hits)),
     tally: `${hits} of ${trials.length} questions, where chance gives about ${expected}`,
   };
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function guess({ options, correct }: Choice, position: number): Trial {

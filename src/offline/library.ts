@@ -8,6 +8,7 @@ import type {
   Quiz,
 } from '../../contract/api/modules';
 import { Failure } from '../../contract/errors';
+import { sum } from '../../contract/rules/numbers';
 import { moduleIdOf, outlineOf } from '../../contract/rules/outline';
 import type { Files } from '../device/files';
 import { takingTurns } from '../utils/takingTurns';
@@ -40,10 +41,8 @@ export function downloadBytes({ sizeBytes, mediaBytes }: ListedModule, textOnly:
 }
 
 export function storedBytes({ textBytes, media, savedMedia }: Download): number {
-  return media.reduce(
-    (total, { key, sizeBytes }) => total + (savedMedia.includes(key) ? sizeBytes : 0),
-    textBytes,
-  );
+  const saved = media.filter(medium => savedMedia.includes(medium.key));
+  return textBytes + sum(saved.map(medium => medium.sizeBytes));
 }
 
 export function mediaPath(moduleId: string, key?: string): string {
