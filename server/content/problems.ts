@@ -16,7 +16,7 @@ export function problemAt({ file, line }: Place, message: string, linesBelow = 0
   return { file, line: line + linesBelow, message };
 }
 
-export function formatPlace({ file, line }: Place): string {
+function formatPlace({ file, line }: Place): string {
   return `${file}:${line}`;
 }
 

@@ -7,7 +7,7 @@ export const slug = z
   .string()
   .regex(/^[a-z0-9-]{1,60}$/, 'An id is made of a-z, 0-9 and hyphens, 60 at most');
 
-export const wholeNumber = z.string().regex(/^\d+$/, 'Expected a whole number').transform(Number);
+const wholeNumber = z.string().regex(/^\d+$/, 'Expected a whole number').transform(Number);
 
 export const moduleFile = z
   .strictObject({

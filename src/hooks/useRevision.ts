@@ -37,7 +37,7 @@ export function useKnowledge(): Knowledge {
   );
 }
 
-export function useSituation(): Situation {
+function useSituation(): Situation {
   const { id: userId } = useAccount();
   const { memories, today, dayAt } = useKnowledge();
   const studied = useStudiedModuleIds();

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Colors } from './colors';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
 export const shadow = '0 2px 4px rgba(0, 0, 0, 0.1)';
 export const TOUCH_TARGET = 44;

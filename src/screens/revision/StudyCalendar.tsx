@@ -6,7 +6,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useTheme } from '../../theme';
 
-export const CALENDAR_DAYS = 28;
+const CALENDAR_DAYS = 28;
 const COLUMNS = 14;
 const CELL = 22;
 
