@@ -50,16 +50,17 @@ export function charge(
     if (!tx.gateways.model) throw new Failure('ai_unavailable');
 
     const free = reason === 'coach' && (await freeQuestionsLeft(tx, user)) > 0;
-    const [cost, freeCounter] = free ? [0, freeQuestionCounter(tx, user)] : [price, undefined];
+    const cost = free ? 0 : price;
+    const freeCounter = free ? freeQuestionCounter(tx, user) : undefined;
     await debit(tx, user, request, { cost, reason });
     if (freeCounter) await countUse(tx, freeCounter, DAY);
 
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('generations'))`);
-    if (
-      (await tx.db.$count(generations, and(isRunning, gt(generations.deadline, tx.now())))) >=
-      tx.settings.MODEL_CONCURRENCY
-    )
-      throw new Failure('ai_busy');
+    const running = await tx.db.$count(
+      generations,
+      and(isRunning, gt(generations.deadline, tx.now())),
+    );
+    if (running >= tx.settings.MODEL_CONCURRENCY) throw new Failure('ai_busy');
     const generation = await tx.db
       .insert(generations)
       .values({
@@ -80,16 +81,14 @@ export function charge(
 export function waiveCharge(ctx: Context, userId: string, requestId: string): Promise<Charge> {
   return inTransaction(ctx, async tx => {
     await lockUser(tx, userId);
-    return (
-      (await earlierGeneration(tx, userId, requestId)) ?? {
-        generation: await tx.db
-          .insert(generations)
-          .values({ userId, requestId, status: 'running', cost: 0, deadline: fromNow(tx, LEASE) })
-          .returning()
-          .then(one),
-        repeated: false,
-      }
-    );
+    const earlier = await earlierGeneration(tx, userId, requestId);
+    if (earlier) return earlier;
+    const generation = await tx.db
+      .insert(generations)
+      .values({ userId, requestId, status: 'running', cost: 0, deadline: fromNow(tx, LEASE) })
+      .returning()
+      .then(one);
+    return { generation, repeated: false };
   });
 }
 

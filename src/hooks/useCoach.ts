@@ -83,7 +83,9 @@ export function useCoach(): Coach {
       ...past.filter(({ id }) => !recent.some(turn => turn.id === id)).reverse(),
       ...recent,
     ]),
-    loadOlder: () => void (history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })),
+    loadOlder() {
+      if (history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
+    },
     setDraft(text) {
       setTyped(text);
       if (sent && !writing) setSent('');

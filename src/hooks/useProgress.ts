@@ -26,8 +26,9 @@ const studiedModuleIds = memoizeOne(
     reviews: Record<string, Review>,
   ) => {
     const latest = new Map<string, string>();
-    const note = (partId: string, at: string): void =>
-      void (at > (latest.get(partId) ?? '') && latest.set(partId, at));
+    const note = (partId: string, at: string): void => {
+      if (at > (latest.get(partId) ?? '')) latest.set(partId, at);
+    };
     Object.values(attempts).forEach(attempt => note(attempt.quizId, attempt.submittedAt));
     Object.values(completions).forEach(completion => note(completion.id, completion.completedAt));
     Object.values(reviews).forEach(review => note(review.itemId, review.reviewedAt));

@@ -21,7 +21,11 @@ export class ChatSocket {
       // A slow renewal must not answer for a later connection, which would hear everything twice.
       const { engine } = this.socket.io;
       session.accessToken(this.refusedToken).then(
-        token => engine === this.socket.io.engine && answer({ token: (this.token = token) }),
+        token => {
+          if (engine !== this.socket.io.engine) return;
+          this.token = token;
+          answer({ token });
+        },
         () => this.tryLater(),
       );
     });
@@ -30,7 +34,9 @@ export class ChatSocket {
       // Socket.IO retries a lost network by itself, but not a refusal.
       if (!this.socket.active) this.tryLater();
     });
-    this.socket.on('disconnect', reason => reason === 'io server disconnect' && this.tryLater());
+    this.socket.on('disconnect', reason => {
+      if (reason === 'io server disconnect') this.tryLater();
+    });
   }
 
   /** Connects now, rather than at the next retry. */

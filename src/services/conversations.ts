@@ -148,13 +148,10 @@ export class Conversations {
 
   private retryLater(id: string): void {
     clearTimeout(this.retries.get(id));
-    this.retries.set(
-      id,
-      setTimeout(
-        () => void (this.socket.connected && this.catchUp(id)),
-        RETRY_AFTER * (0.5 + Math.random()),
-      ),
-    );
+    const retry = (): void => {
+      if (this.socket.connected) void this.catchUp(id);
+    };
+    this.retries.set(id, setTimeout(retry, RETRY_AFTER * (0.5 + Math.random())));
   }
 
   private update(id: string, change: (held: Conversation) => Partial<Conversation>): void {

@@ -31,10 +31,11 @@ function Controls({ parts, docked }: Props): ReactNode {
   const text = parts.map(useSpoken()).join('\n');
   const playing = useStore(reader.state, reading => reading.playing && reading.text === text);
   useFocusEffect(
-    useCallback(
-      () => () => void (reader.state.getState().text === text && reader.pause()),
-      [reader, text],
-    ),
+    useCallback(() => {
+      return function pauseOnLeaving(): void {
+        if (reader.state.getState().text === text) reader.pause();
+      };
+    }, [reader, text]),
   );
 
   const toggle = (): void =>

@@ -12,9 +12,9 @@ export default function AddChildScreen(): ReactNode {
       intro={t('school.children.intro')}
       secondLabel={t('school.parents.code')}
       secondHint={t('school.children.codeHint')}
-      onSubmit={async (schoolCode, childLinkCode) =>
-        void (await api.call('POST /children', { body: { schoolCode, childLinkCode } }))
-      }
+      onSubmit={async (schoolCode, childLinkCode) => {
+        await api.call('POST /children', { body: { schoolCode, childLinkCode } });
+      }}
     />
   );
 }
