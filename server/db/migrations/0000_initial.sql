@@ -591,6 +591,7 @@ CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");
 CREATE UNIQUE INDEX "one_support_thread" ON "threads" USING btree ("owner_id") WHERE kind = 'support';--> statement-breakpoint
 CREATE INDEX "threads_kind_waiting_since_index" ON "threads" USING btree ("kind","waiting_since") WHERE open;--> statement-breakpoint
 CREATE INDEX "credit_txns_user_id_id_index" ON "credit_txns" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_store_index" ON "purchases" USING btree ("store") WHERE "purchases"."finished_at" is null;--> statement-breakpoint
 CREATE INDEX "unlocks_user_id_seq_index" ON "unlocks" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "earning_txns_user_id_index" ON "earning_txns" USING btree ("user_id");--> statement-breakpoint

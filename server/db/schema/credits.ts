@@ -47,6 +47,7 @@ export const purchases = pgTable(
   },
   table => [
     primaryKey({ columns: [table.store, table.transactionId] }),
+    index().on(table.userId),
     index().on(table.store).where(isNull(table.finishedAt)),
   ],
 );
