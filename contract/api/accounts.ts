@@ -69,11 +69,9 @@ const verification = typedContact.extend({
 });
 
 export type A11y = z.output<typeof a11y>;
-export type Profile = z.output<typeof profile>;
 export type ProfileEdit = z.output<typeof profileEdit>;
 export type User = z.output<typeof user>;
 export type Tokens = z.output<typeof tokens>;
-export type TypedContact = z.output<typeof typedContact>;
 export type Verification = z.output<typeof verification>;
 
 export const accountRoutes = {
@@ -99,7 +97,7 @@ export const accountRoutes = {
     body: z.object({ refreshToken: text(1000) }),
     reply: tokens,
   },
-  'POST /auth/sign-out': { summary: 'End this sign-in', reply: nothing },
-  'GET /me': { summary: 'Read my account', reply: user },
+  'POST /auth/sign-out': { summary: 'End this sign-in', beforePin: true, reply: nothing },
+  'GET /me': { summary: 'Read my account', beforePin: true, reply: user },
   'PATCH /me': { summary: 'Edit my profile', body: profileEdit, reply: user },
 } satisfies Routes;

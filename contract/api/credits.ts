@@ -35,7 +35,6 @@ const purchase = z.object({
 });
 
 export type DebitRequest = z.output<z.ZodObject<typeof debitFields>>;
-export type CreditReason = (typeof creditReasons)[number];
 export type Purchase = z.output<typeof purchase>;
 
 export const creditRoutes = {
@@ -56,6 +55,7 @@ export const creditRoutes = {
   },
   'POST /credits/verify': {
     summary: 'Credit a store purchase',
+    beforePin: true,
     body: purchase,
     reply: z.object({ credits: z.int(), user }),
   },

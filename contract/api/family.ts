@@ -9,7 +9,7 @@ const signedInProfile = tokens.extend({ user });
 const pin = z.string().regex(new RegExp(`^\\d{${limits.pinDigits}}$`));
 
 export const familyRoutes = {
-  'GET /profiles': { summary: 'List my family’s profiles', reply: page(user) },
+  'GET /profiles': { summary: 'List my family’s profiles', beforePin: true, reply: page(user) },
   'POST /profiles': {
     summary: 'Add a family profile',
     body: profileEdit.required({ name: true, role: true }),
@@ -17,6 +17,7 @@ export const familyRoutes = {
   },
   'POST /profiles/:id/session': {
     summary: 'Open one of my profiles on this phone',
+    beforePin: true,
     params: byUuid,
     reply: signedInProfile,
   },
@@ -35,15 +36,18 @@ export const familyRoutes = {
   },
   'POST /me/pin/check': {
     summary: 'Prove my PIN on this phone',
+    beforePin: true,
     body: z.object({ pin }),
     reply: user,
   },
   'POST /me/pin/reset-code': {
     summary: 'Send the account holder a code that resets my PIN',
+    beforePin: true,
     reply: z.object({ sentTo: z.string() }),
   },
   'POST /me/pin/reset': {
     summary: 'Remove a forgotten PIN',
+    beforePin: true,
     body: z.object({ code: typedCode }),
     reply: user,
   },

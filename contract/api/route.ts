@@ -5,6 +5,8 @@ export interface Route {
   summary: string;
   /** Who may call. A route that doesn't say needs a signed-in user. */
   access?: 'public' | 'school';
+  /** Lets a sign-in call it before proving the user's PIN, as the phone does behind its lock screen. */
+  beforePin?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -76,5 +76,10 @@ export type SyncRequest = z.output<typeof request>;
 export type SyncOutcome = z.input<typeof reply>;
 
 export const syncRoutes = {
-  'POST /sync': { summary: 'Send queued work and get what changed', body: request, reply },
+  'POST /sync': {
+    summary: 'Send queued work and get what changed',
+    beforePin: true,
+    body: request,
+    reply,
+  },
 } satisfies Routes;

@@ -10,7 +10,6 @@ export function requirePin({ user, session }: SignedIn): void {
 
 export function requireHolder(caller: SignedIn): void {
   if (caller.user.holderId) throw new Failure('holder_only');
-  requirePin(caller);
 }
 
 export function requireNoPause(ctx: Context, { user }: Pick<SignedIn, 'user'>): void {

@@ -10,7 +10,6 @@ import { fromNow, type Context } from '../context';
 import { countUse, uncountUse } from '../counters';
 import { sessions, type SessionRow, type UserRow } from '../db/schema/accounts';
 import { keyedHash } from '../secrets';
-import { requirePin } from './permissions';
 
 const PAUSE_AFTER_RESET = 72 * HOUR;
 
@@ -24,7 +23,6 @@ async function markProven(ctx: Context, session: SessionRow, user: UserRow): Pro
 }
 
 export async function setPin(tx: Context, caller: SignedIn, pin: string | null): Promise<UserRow> {
-  requirePin(caller);
   const { id } = caller.user;
   return markProven(
     tx,

@@ -24,7 +24,7 @@ export function ownProfile(ctx: Context, caller: SignedIn, id: string): Promise<
 }
 
 /** The holder's record carries the count, which tells their other phones to look. */
-export async function recountFamily(tx: Context, holderId: string): Promise<void> {
+async function recountFamily(tx: Context, holderId: string): Promise<void> {
   await updateUser(tx, holderId, { profileCount: (await profilesOf(tx, holderId)).length });
 }
 

@@ -23,7 +23,7 @@ export function mountRoutes<Routes extends Record<string, Route>>(
       http.header('cache-control', 'no-store');
       const reply = await handle(ctx, {
         http,
-        ...(await guards[route.access ?? 'user'](http)),
+        ...(await guards[route.access ?? 'user'](http, route)),
         params: route.params && parseInput(route.params, http.req.param()),
         query: route.query && parseInput(route.query, http.req.query()),
         body: route.body && parseInput(route.body, await readJson(http)),

@@ -8,7 +8,7 @@ import { endSessions } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
 import { inTransaction } from '../context';
 import { sessions } from '../db/schema/accounts';
-import { requireNoPause, requirePin } from '../family/permissions';
+import { requireNoPause } from '../family/permissions';
 import { leaveFamily } from '../family/profiles';
 import type { Handlers } from '../http/handlers';
 import { deletedAmong, requestDeletion } from './deletion';
@@ -16,7 +16,6 @@ import { exportUser } from './export';
 
 export const privacyHandlers: Handlers<typeof privacyRoutes> = {
   async 'PUT /me/contact'(ctx, call) {
-    requirePin(call);
     // Or whoever reset the PIN could take the account away, and wait out the pause.
     requireNoPause(ctx, call);
     const contact = parseContact(call.body);
@@ -38,17 +37,14 @@ export const privacyHandlers: Handlers<typeof privacyRoutes> = {
   },
 
   async 'DELETE /me/sessions/:id'(ctx, call) {
-    requirePin(call);
     await endSessions(ctx, eq(sessions.id, call.params.id), eq(sessions.userId, call.user.id));
   },
 
   async 'GET /me/export'(ctx, call) {
-    requirePin(call);
     return call.http.body(exportUser(ctx, call.user), 200, { 'content-type': 'application/zip' });
   },
 
   async 'DELETE /me'(ctx, call) {
-    requirePin(call);
     requireNoPause(ctx, call);
     await inTransaction(ctx, tx => requestDeletion(tx, call.user));
   },
