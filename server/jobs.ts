@@ -8,7 +8,7 @@ import { finishPurchases, reclaimRefunds } from './credits/purchases';
 import { jobRuns } from './db/schema/service';
 import { advancePayouts } from './earnings/payouts';
 import { removeDiscardedFiles } from './files/storage';
-import { purgeDeleted } from './privacy/deletion';
+import { purgeDeleted } from './privacy/purge';
 
 interface Job {
   everyMs: number;

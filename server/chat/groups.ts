@@ -59,7 +59,7 @@ export async function joinByCode(
   return admit(tx, group, userId);
 }
 
-export function confirmedSchools(
+function confirmedSchools(
   ctx: Context,
   userId: string,
   ...conditions: SQL[]

@@ -8,12 +8,15 @@ import type { Http } from './request';
 const MULTIPART_OVERHEAD = 64 * 1024;
 
 function limitTo(bytes: number, allowance: number = 0): MiddlewareHandler {
-  return bodyLimit({
+  const limit = bodyLimit({
     maxSize: bytes + allowance,
     onError() {
       throw new Failure('body_too_large', { megabytes: bytes / 2 ** 20 });
     },
   });
+  // Node holds a body to its declared length, and `limit` would build a whole web Request to learn that.
+  return (http, next) =>
+    Number(http.req.header('content-length')) <= bytes ? next() : limit(http, next);
 }
 
 const limitBody = limitTo(limits.jsonBytes);

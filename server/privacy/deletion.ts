@@ -11,8 +11,6 @@ import { revokeParentLinks } from '../schools/parents';
 import { isStudent } from '../schools/student';
 import { cancelBookings } from '../tutoring/bookings';
 
-export { purgeDeleted } from './purge';
-
 async function endAllLinks(tx: Context, ids: string[]): Promise<void> {
   const ended = await tx.db.delete(schoolLinks).where(inArray(schoolLinks.userId, ids)).returning();
   const asChild = ended

@@ -1,9 +1,14 @@
-import { and, eq, isNotNull, isNull, lt, ne, not, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, not, notExists, sql } from 'drizzle-orm';
 import { DAY } from '../../contract/time';
 import { fromNow, inTransaction, type Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { members, threads } from '../db/schema/chat';
-import { isOpenWithdrawal, usedContacts, withdrawals } from '../db/schema/earnings';
+import {
+  holdsDeletedNumber,
+  isOpenWithdrawal,
+  usedContacts,
+  withdrawals,
+} from '../db/schema/earnings';
 import { files } from '../db/schema/files';
 import { reports } from '../db/schema/reports';
 import { auditEntries } from '../db/schema/staff';
@@ -30,6 +35,10 @@ async function purgeUser(ctx: Context, userId: string): Promise<void> {
     .update(usedContacts)
     .set({ userId: null, expiresAt: fromNow(ctx, USED_CONTACT_MEMORY) })
     .where(eq(usedContacts.userId, userId));
+  await ctx.db
+    .update(withdrawals)
+    .set({ ownerDeleted: true })
+    .where(eq(withdrawals.userId, userId));
   await forgetInAudit(ctx, userId);
   await ctx.db.delete(users).where(eq(users.id, userId));
 }
@@ -46,11 +55,10 @@ async function purgeUsers(ctx: Context): Promise<void> {
 /** An open payout keeps its number until it is settled. */
 function forgetSettledPayouts(ctx: Context): Promise<void> {
   return inTransaction(ctx, async tx => {
-    const owner = tx.db.select().from(users).where(eq(users.id, withdrawals.userId));
     const forgotten = await tx.db
       .update(withdrawals)
       .set({ msisdn: '', failureReason: null })
-      .where(and(ne(withdrawals.msisdn, ''), sql`not (${isOpenWithdrawal})`, notExists(owner)))
+      .where(and(holdsDeletedNumber, sql`not (${isOpenWithdrawal})`))
       .returning();
     for (const { userId } of forgotten) await forgetInAudit(tx, userId);
   });

@@ -17,7 +17,7 @@ import { discardFiles, isStillStored, keepFiles } from '../files/storage';
 import { firstProblem } from '../http/errors';
 import { isStudent } from './student';
 
-export const recordTables = {
+const recordTables = {
   reportCard: reportCards,
   attendance,
   studentCard: studentCards,

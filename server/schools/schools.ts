@@ -12,7 +12,7 @@ export function hashOfSchoolKey(key: string): string {
 }
 
 /** The key is shown once. Only its hash is stored. */
-export function newSchoolKey(): { key: string; keyHash: string } {
+function newSchoolKey(): { key: string; keyHash: string } {
   const key = `lsk_${randomBytes(32).toString('base64url')}`;
   return { key, keyHash: hashOfSchoolKey(key) };
 }

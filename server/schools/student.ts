@@ -29,11 +29,7 @@ export async function isThePupil(ctx: Context, userId: string, student: Student)
   );
 }
 
-export async function isTheParent(
-  ctx: Context,
-  userId: string,
-  student: Student,
-): Promise<boolean> {
+async function isTheParent(ctx: Context, userId: string, student: Student): Promise<boolean> {
   return (
     (await ctx.db.$count(
       parentLinks,

@@ -224,6 +224,7 @@ CREATE TABLE "withdrawals" (
 	"approved_by" uuid,
 	"approved_at" timestamp (3) with time zone,
 	"checked_at" timestamp (3) with time zone,
+	"owner_deleted" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "one_withdrawal_per_request" UNIQUE("user_id","request_id"),
 	CONSTRAINT "amount_is_positive" CHECK ("withdrawals"."amount" > 0)
 );
@@ -600,6 +601,7 @@ CREATE INDEX "used_contacts_user_id_index" ON "used_contacts" USING btree ("user
 CREATE INDEX "used_contacts_expires_at_index" ON "used_contacts" USING btree ("expires_at") WHERE "used_contacts"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "withdrawals_user_id_number_index" ON "withdrawals" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "withdrawals_msisdn_index" ON "withdrawals" USING btree ("msisdn");--> statement-breakpoint
+CREATE INDEX "numbers_to_forget" ON "withdrawals" USING btree ("id") WHERE (owner_deleted and msisdn <> '');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_withdrawal" ON "withdrawals" USING btree ("user_id") WHERE status in ('requested', 'processing');--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint

@@ -68,6 +68,7 @@ export const usedContacts = pgTable(
 );
 
 export const isOpenWithdrawal = sql`status in ('requested', 'processing')`;
+export const holdsDeletedNumber = sql`(owner_deleted and msisdn <> '')`;
 
 export const withdrawals = pgTable(
   'withdrawals',
@@ -90,10 +91,12 @@ export const withdrawals = pgTable(
     approvedBy: uuid().references(() => staff.id),
     approvedAt: instant(),
     checkedAt: instant(),
+    ownerDeleted: boolean().notNull().default(false),
   },
   table => [
     index().on(table.userId, table.number),
     index().on(table.msisdn),
+    index('numbers_to_forget').on(table.id).where(holdsDeletedNumber),
     unique('one_withdrawal_per_request').on(table.userId, table.requestId),
     uniqueIndex('one_open_withdrawal').on(table.userId).where(isOpenWithdrawal),
     check('amount_is_positive', sql`${table.amount} > 0`),
