@@ -21,15 +21,23 @@ export async function saveAttempt(
   tx: Context,
   work: WorkOf<'attempt'>,
   stamp: Stamp,
-): Promise<void> {
+): Promise<typeof attempts.$inferSelect> {
   const { questions, moduleId, paid } = await markingKey(tx, work.quizId, work.version);
   // Marking would give away a locked module's answers.
   if (paid) await openVersion(tx, stamp.userId, moduleId);
-  await insertAttempt(tx.db, { ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at });
+  const attempt = { ...stamp, ...gradeAttempt(work, questions), submittedAt: stamp.at };
+  await insertAttempt(tx.db, attempt);
+  return attempt;
 }
 
-export async function saveReview(tx: Context, work: WorkOf<'review'>, stamp: Stamp): Promise<void> {
-  await insertReview(tx.db, { ...work, ...stamp, reviewedAt: stamp.at });
+export async function saveReview(
+  tx: Context,
+  work: WorkOf<'review'>,
+  stamp: Stamp,
+): Promise<typeof reviews.$inferSelect> {
+  const review = { ...work, ...stamp, reviewedAt: stamp.at };
+  await insertReview(tx.db, review);
+  return review;
 }
 
 export async function reportMistake(

@@ -12,6 +12,7 @@ import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
 import { attempts, completions, reviews } from '../db/schema/learning';
 import { enrolments } from '../db/schema/tutoring';
 import { shortHash } from '../http/replies';
+import type { Added } from './stamp';
 
 export const syncedTables = {
   attempts,
@@ -43,6 +44,7 @@ export async function pull(
   ctx: Context,
   user: UserRow,
   cursor: string = '',
+  added?: Added,
 ): Promise<Omit<SyncOutcome, 'results'>> {
   const [heldSeq, heldHash] = cursor.split('.');
   // A phone is ahead of the server only after a restored backup, and then starts over.
@@ -50,10 +52,12 @@ export async function pull(
   const upTo = Math.min(after + limits.pageSize, user.syncSeq);
   const userHash = shortHash(JSON.stringify(userSchema.parse(user)));
 
+  // A phone that was up to date lacks only what it has just sent.
+  const known = added?.after === after ? added.records : undefined;
   const span = { userId: user.id, after, upTo };
   const lists = Object.entries({
     users: userHash === heldHash ? [] : [user],
-    ...(upTo > after && (await changedRecords(ctx.db).execute(span).then(one))),
+    ...(known ?? (upTo > after && (await changedRecords(ctx.db).execute(span).then(one)))),
   });
   const changes = Object.fromEntries(lists.filter(([, rows]) => rows.length > 0));
   return { changes, cursor: `${upTo}.${userHash}`, more: upTo < user.syncSeq };

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { given, one, prepared } from '../db/rows';
 import { sessions, users, type UserRow } from '../db/schema/accounts';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
+import type { Added } from './stamp';
 
 import { syncReceipts } from '../db/schema/sync';
 import { reportMistake, saveAttempt, saveCompletion, saveReview } from '../learning/work';
@@ -15,14 +16,19 @@ import { editRecord } from './editRecord';
 import type { Stamp } from './stamp';
 
 /** Work is refused by throwing a `Failure` before anything is written. */
-function perform(tx: Context, work: Work, stamp: Stamp): Promise<unknown> {
+async function perform(
+  tx: Context,
+  work: Work,
+  stamp: Stamp,
+  added: Added['records'],
+): Promise<unknown> {
   switch (work.kind) {
     case 'attempt':
-      return saveAttempt(tx, work, stamp);
+      return added.attempts.push(await saveAttempt(tx, work, stamp));
     case 'completion':
       return saveCompletion(tx, work, stamp);
     case 'review':
-      return saveReview(tx, work, stamp);
+      return added.reviews.push(await saveReview(tx, work, stamp));
     case 'mistake':
       return reportMistake(tx, work, stamp);
     case 'pathStep':
@@ -74,7 +80,7 @@ export async function push(
   tx: Context,
   { user, session }: SignedIn,
   { items, sentAt }: SyncRequest,
-): Promise<{ user: UserRow; results: SyncOutcome['results'] }> {
+): Promise<{ user: UserRow; results: SyncOutcome['results']; added?: Added }> {
   const times = correctTimes(
     items.map(item => item.at),
     {
@@ -92,12 +98,14 @@ export async function push(
   const firstSeq = syncSeq - items.length + 1;
   const unseen = new Set(newIds);
   const refusals = new Map<string, ErrorCode>();
+  const records: Added['records'] = { attempts: [], reviews: [] };
 
   for (const [index, { id, work }] of items.entries()) {
     if (!unseen.delete(id)) continue;
     try {
       if (!work) throw new Failure('work_malformed');
-      await perform(tx, work, { id, userId, seq: firstSeq + index, at: times[index] ?? tx.now() });
+      const stamp = { id, userId, seq: firstSeq + index, at: times[index] ?? tx.now() };
+      await perform(tx, work, stamp, records);
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
       refusals.set(id, error.code);
@@ -110,7 +118,9 @@ export async function push(
       .where(and(eq(syncReceipts.userId, userId), inArray(syncReceipts.id, [...refusals.keys()])));
   }
   const editsProfile = items.some(({ work }) => work?.kind === 'profile');
+  const onlyAdded = records.attempts.length + records.reviews.length === items.length;
   return {
+    added: onlyAdded ? { after: firstSeq - 1, records } : undefined,
     user: editsProfile ? await readUser(tx, userId) : { ...user, syncSeq },
     results: ids.map(id => ({ id, refusal: refusals.get(id) })),
   };

@@ -1,7 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
+import type { SyncOutcome } from '../../contract/api/sync';
 import type { Context } from '../context';
 import { one } from '../db/rows';
 import { users } from '../db/schema/accounts';
+
+/** The records that were added after the work numbered `after`, with nothing else changed since. */
+export interface Added {
+  after: number;
+  records: Required<Pick<SyncOutcome['changes'], 'attempts' | 'reviews'>>;
+}
 
 /** Whose a piece of queued work is, and its place in their history. */
 export interface Stamp {

@@ -9,9 +9,9 @@ export async function synchronise(
   caller: SignedIn,
   request: SyncRequest,
 ): Promise<SyncOutcome> {
-  const { user, results } =
+  const { user, results, added } =
     request.items.length > 0
       ? await inTransaction(ctx, tx => push(tx, caller, request))
       : { user: caller.user, results: [] };
-  return { results, ...(await pull(ctx, user, request.cursor)) };
+  return { results, ...(await pull(ctx, user, request.cursor, added)) };
 }
