@@ -9,12 +9,13 @@ import { useRecords } from './useAccount';
 /** Newest first. */
 export function useAttempts(moduleId?: string): Attempt[] {
   const attempts = useRecords('attempts');
+  const prefix = moduleId ? `${moduleId}.` : '';
   return useMemo(
     () =>
       Object.values(attempts)
-        .filter(({ quizId }) => !moduleId || moduleIdOf(quizId) === moduleId)
+        .filter(({ quizId }) => quizId.startsWith(prefix))
         .sort((a, b) => (a.submittedAt < b.submittedAt ? 1 : -1)),
-    [attempts, moduleId],
+    [attempts, prefix],
   );
 }
 

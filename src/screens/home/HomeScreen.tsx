@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
 import Stack from '../../components/Stack';
 import { useAccount, useRecords, useUser } from '../../hooks/useAccount';
 import { useStudiedModuleIds } from '../../hooks/useProgress';
@@ -23,6 +24,8 @@ export default function HomeScreen(): ReactNode {
   const account = useAccount();
   const { role, creditBalance } = useUser();
   const hasBegun = useStudiedModuleIds().length + Object.keys(useRecords('studioSets')).length > 0;
+  // The plan replays the whole answer history, which the rest of Home doesn't wait for.
+  const drawn = useDeferredValue(true, false);
   const { stacked } = useTheme();
   const balance = (
     <Chip
@@ -53,7 +56,7 @@ export default function HomeScreen(): ReactNode {
       )}
       <OpenPapers />
       <OutboxNotice />
-      {hasBegun && <RevisionCard />}
+      {hasBegun && (drawn ? <RevisionCard /> : <Skeleton rows={2} />)}
       <ContinueLearning />
       <UpcomingExams />
       <CatalogueEntry />
