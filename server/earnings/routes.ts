@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { earningRoutes } from '../../contract/api/earnings';
+import type { earningRoutes } from '../../contract/api/earnings';
 import { firstName } from '../../contract/rules/text';
 import { inTransaction } from '../context';
 import { eqIfGiven } from '../db/rows';

@@ -6,7 +6,7 @@ import { findWallet } from '../../contract/wallets';
 import { parseMobile } from '../accounts/contact';
 import { lockUser } from '../accounts/users';
 import type { Context } from '../context';
-import { onDuplicate, one } from '../db/rows';
+import { one } from '../db/rows';
 import type { UserRow } from '../db/schema/accounts';
 import { isOpenWithdrawal, withdrawals, type WithdrawalRow } from '../db/schema/earnings';
 import { moveEarnings } from './ledger';

@@ -8,12 +8,11 @@ import type { Context } from '../context';
 import { given, one, prepared } from '../db/rows';
 import { sessions, users, type UserRow } from '../db/schema/accounts';
 import { pathSteps, savedItems, vaeChecks } from '../db/schema/guidance';
-import type { Added } from './stamp';
+import type { Added, Stamp } from './stamp';
 
 import { syncReceipts } from '../db/schema/sync';
 import { reportMistake, saveAttempt, saveCompletion, saveReview } from '../learning/work';
 import { editRecord } from './editRecord';
-import type { Stamp } from './stamp';
 
 /** Work is refused by throwing a `Failure` before anything is written. */
 async function perform(

@@ -1,4 +1,4 @@
-import { LocalStore } from './localStore';
+import type { LocalStore } from './localStore';
 import type { Patch } from './records';
 
 /** Few enough to stay far below the size at which Android can't read a row back. */

@@ -1,5 +1,5 @@
 import { desc, ne } from 'drizzle-orm';
-import { Hono } from 'hono';
+import type { Hono } from 'hono';
 import { z } from 'zod';
 import { limits } from '../../../contract/limits';
 import type { ConsoleEnv } from '../../../server/console/desk';
@@ -12,7 +12,7 @@ import { users } from '../../../server/db/schema/accounts';
 import { parseInput } from '../../../server/http/errors';
 import { testLogins } from '../demo/people';
 import { grant, grantRequest } from '../grant';
-import { StandIns } from '../standIns';
+import type { StandIns } from '../standIns';
 import { operatorMoods } from '../standIns/operator';
 import { storeMoods } from '../standIns/store';
 import { schoolActions, SchoolPanel } from './school';
