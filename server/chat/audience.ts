@@ -1,9 +1,9 @@
-import { and, eq, ne, notExists } from 'drizzle-orm';
+import { and, eq, isNull, ne, notExists, or } from 'drizzle-orm';
 import type { Server } from 'socket.io';
 import type { ServerEvents } from '../../contract/api/chat';
 import { afterCommit, type Context } from '../context';
 import { given, prepared } from '../db/rows';
-import { sessions } from '../db/schema/accounts';
+import { sessions, users } from '../db/schema/accounts';
 import { blocks, members, type ThreadRow } from '../db/schema/chat';
 import { staff } from '../db/schema/staff';
 import { staffRoom } from '../live';
@@ -13,11 +13,13 @@ const listeningPhones = prepared(db => {
     .select()
     .from(blocks)
     .where(and(eq(blocks.userId, members.userId), eq(blocks.blockedId, given('senderId'))));
+  const pastPin = or(isNull(users.pinId), eq(users.pinId, sessions.pinId));
   return db
     .select({ id: sessions.id })
     .from(members)
     .innerJoin(sessions, eq(sessions.userId, members.userId))
-    .where(and(eq(members.threadId, given('threadId')), notExists(blocksOfSender)))
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(and(eq(members.threadId, given('threadId')), pastPin, notExists(blocksOfSender)))
     .prepare('listening_phones');
 });
 

@@ -12,6 +12,7 @@ import { authenticate, readSession } from '../accounts/sessions';
 import { staffFromCookies } from '../console/signIn';
 import type { Context } from '../context';
 import type { UserRow } from '../db/schema/accounts';
+import { requirePin } from '../family/permissions';
 import { asFailure, errorReply, parseInput } from '../http/errors';
 import { createPace, type Pace } from '../http/pace';
 import { staffRoom } from '../live';
@@ -35,7 +36,10 @@ function serveUser(
     socket.on(event, async (...sent: unknown[]) => {
       const result = await pace(userId)
         .then(() => readSession(ctx, sessionId))
-        .then(({ user }) => perform(user, parseInput(schema, sent[0])))
+        .then(signedIn => {
+          requirePin(signedIn);
+          return perform(signedIn.user, parseInput(schema, sent[0]));
+        })
         .catch((error: unknown) => errorReply(asFailure(error, ctx.log)));
       const acknowledge = sent.at(-1);
       if (typeof acknowledge === 'function') acknowledge(result ?? {});

@@ -6,6 +6,7 @@ import { withCode } from '../accounts/codes';
 import { parseContact, type Contact } from '../accounts/contact';
 import type { SignedIn } from '../accounts/sessions';
 import { lockUser, readUser, updateUser } from '../accounts/users';
+import { announceChange } from '../chat/audience';
 import { fromNow, type Context } from '../context';
 import { countUse, uncountUse } from '../counters';
 import { sessions, type SessionRow, type UserRow } from '../db/schema/accounts';
@@ -19,6 +20,8 @@ function pinHash(ctx: Context, userId: string, pin: string): string {
 
 async function markProven(ctx: Context, session: SessionRow, user: UserRow): Promise<UserRow> {
   await ctx.db.update(sessions).set({ pinId: user.pinId }).where(eq(sessions.id, session.id));
+  // Its socket heard no message until now.
+  await announceChange(ctx, user.id);
   return user;
 }
 
@@ -64,7 +67,8 @@ export function dropForgottenPin(ctx: Context, user: UserRow): Promise<UserRow> 
 
 export async function resetPin(ctx: Context, user: UserRow, code: string): Promise<UserRow> {
   const { address } = await holderContact(ctx, user);
-  return withCode(ctx, address, code, async tx =>
-    dropForgottenPin(tx, await lockUser(tx, user.id)),
-  );
+  return withCode(ctx, address, code, async tx => {
+    await announceChange(tx, user.id);
+    return dropForgottenPin(tx, await lockUser(tx, user.id));
+  });
 }

@@ -1,10 +1,13 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { HOUR } from '../../contract/time';
 import { changeContact, give, newFamily, PIN, withdraw } from '../support/family';
 import { serverForFile } from '../support/serverForFile';
+import { TestSocket } from '../support/socket';
+import { supportThread } from '../support/socketThreads';
 import { newNumber } from '../support/testServer';
 
 const server = serverForFile();
+afterEach(TestSocket.closeAll);
 const check = (client, pin) => client.refusal('POST /me/pin/check', { pin });
 
 async function guardedFamily() {
@@ -38,6 +41,19 @@ test('Signing in again with the shared number does not get round the PIN', async
 
   await check(newcomer, PIN);
   expect(await reachForMoney(newcomer, issa)).toEqual(new Set([undefined]));
+});
+
+test('A sign-in neither hears nor sends messages until it gives the PIN, and then catches up', async () => {
+  const { awa, newcomer } = await guardedFamily();
+  const thread = await supportThread(awa);
+  const [own, locked] = await Promise.all([TestSocket.open(awa), TestSocket.open(newcomer)]);
+  await own.send(thread, 'Before');
+  expect((await locked.send(thread, 'Not Awa')).code).toBe('pin_locked');
+
+  await check(newcomer, PIN);
+  await own.send(thread, 'After');
+  await expect.poll(() => locked.bodies).toEqual(['After']);
+  expect(locked.heard('threads:changed')).toHaveLength(1);
 });
 
 test('A changed PIN must be proven again on the other phones', async () => {
