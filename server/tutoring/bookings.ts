@@ -15,6 +15,16 @@ import { readModule } from '../modules/catalogue';
 
 export const slotEnd = sql`${slots.startsAt} + ${slots.minutes} * interval '1 minute'`;
 
+async function refuseOverlap(
+  ctx: Context,
+  { startsAt, minutes }: Pick<SlotRow, 'startsAt' | 'minutes'>,
+  among: SQL,
+): Promise<void> {
+  const endsAt = new Date(startsAt.getTime() + minutes * MINUTE);
+  const overlaps = and(among, lt(slots.startsAt, endsAt), sql`${slotEnd} > ${startsAt}`);
+  if (await ctx.db.$count(slots, overlaps)) throw new Failure('slot_overlaps');
+}
+
 function isEnrolment(userId: string, moduleId: string): SQL | undefined {
   return and(eq(enrolments.userId, userId), eq(enrolments.id, moduleId));
 }
@@ -84,6 +94,7 @@ export async function bookSlot(tx: Context, userId: string, slotId: string): Pro
     );
     if (upcoming >= limits.upcomingBookings)
       throw new Failure('too_many_bookings', { limit: limits.upcomingBookings });
+    await refuseOverlap(tx, slot, eq(slots.bookedBy, userId));
     await tx.db.update(slots).set({ bookedBy: userId }).where(eq(slots.id, slotId));
   }
 
@@ -120,12 +131,6 @@ export async function offerSlot(
   if (slot.startsAt <= tx.now()) throw new Failure('date_past');
   if ((await readModule(tx, slot.moduleId)).listing.kind !== 'lmd') throw new Failure('not_found');
   await tx.db.select().from(staff).where(eq(staff.id, slot.tutorId)).for('no key update');
-  const endsAt = new Date(slot.startsAt.getTime() + slot.minutes * MINUTE);
-  const overlaps = and(
-    eq(slots.tutorId, slot.tutorId),
-    lt(slots.startsAt, endsAt),
-    sql`${slotEnd} > ${slot.startsAt}`,
-  );
-  if (await tx.db.$count(slots, overlaps)) throw new Failure('slot_overlaps');
+  await refuseOverlap(tx, slot, eq(slots.tutorId, slot.tutorId));
   await tx.db.insert(slots).values(slot);
 }

@@ -67,6 +67,16 @@ test('A student holds three upcoming bookings at most', async () => {
   expect(refusals.filter(Boolean)).toEqual(['too_many_bookings']);
 });
 
+test('A student can book two tutors back to back, but not at the same time', async () => {
+  const [student, start] = [await enrolledStudent(server), Date.now() + DAY];
+  const refusals = [];
+  for (const minutes of [0, 44, 45]) {
+    const slot = await newSlot(await newTutor(), start + minutes * MINUTE);
+    refusals.push(await student.refusal(book(slot)));
+  }
+  expect(refusals).toEqual([undefined, 'slot_overlaps', undefined]);
+});
+
 test('A slot that has begun, or whose tutor has gone, is neither listed nor booked', async () => {
   const [gone, student] = [await newTutor(), await enrolledStudent(server)];
   const slots = [
