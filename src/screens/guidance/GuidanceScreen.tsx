@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
+import CallToAction from '../../components/CallToAction';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
@@ -27,18 +27,15 @@ export default function GuidanceScreen(): ReactNode {
           <StepProgress done={path.filter(step => step.done).length} total={path.length} />
         </Card>
       )}
-      <Card look="navy">
-        <Text variant="heading" role="heading" color="white">
-          {t('guidance.quiz.invitation')}
-        </Text>
-        <Text color="white">{t('guidance.quiz.promise')}</Text>
-        <Button
-          look="amber"
-          icon="compass"
-          label={t('guidance.quiz.title')}
-          onPress={() => navigate('Questionnaire')}
-        />
-      </Card>
+      <CallToAction
+        title={t('guidance.quiz.invitation')}
+        hint={t('guidance.quiz.promise')}
+        action={{
+          icon: 'compass',
+          label: t('guidance.quiz.title'),
+          onPress: () => navigate('Questionnaire'),
+        }}
+      />
       <Rows>
         <Row
           icon="sparkles"

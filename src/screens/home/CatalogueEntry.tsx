@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import CallToAction from '../../components/CallToAction';
 import Stack from '../../components/Stack';
-import Text from '../../components/Text';
 import Tiles from '../../components/Tiles';
 import { useCatalogue } from '../../hooks/queries/useModules';
 import { useUser } from '../../hooks/useAccount';
@@ -24,18 +22,15 @@ export default function CatalogueEntry(): ReactNode {
   }));
   return (
     <Stack>
-      <Card look="navy">
-        <Text variant="heading" role="heading" color="white">
-          {t('home.catalogue.title')}
-        </Text>
-        <Text color="white">{t('home.catalogue.hint')}</Text>
-        <Button
-          look="amber"
-          icon="library"
-          label={t('home.catalogue.open')}
-          onPress={() => navigation.navigate('Catalogue', filter)}
-        />
-      </Card>
+      <CallToAction
+        title={t('home.catalogue.title')}
+        hint={t('home.catalogue.hint')}
+        action={{
+          icon: 'library',
+          label: t('home.catalogue.open'),
+          onPress: () => navigation.navigate('Catalogue', filter),
+        }}
+      />
       <Tiles tiles={tiles} />
     </Stack>
   );
