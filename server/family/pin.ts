@@ -20,8 +20,6 @@ function pinHash(ctx: Context, userId: string, pin: string): string {
 
 async function markProven(ctx: Context, session: SessionRow, user: UserRow): Promise<UserRow> {
   await ctx.db.update(sessions).set({ pinId: user.pinId }).where(eq(sessions.id, session.id));
-  // Its socket heard no message until now.
-  await announceChange(ctx, user.id);
   return user;
 }
 
@@ -52,7 +50,10 @@ export async function checkPin(
   pin: string,
 ): Promise<UserRow> {
   await provePin(ctx, user, pin);
-  return markProven(ctx, session, user);
+  await markProven(ctx, session, user);
+  // Its socket heard no message until now.
+  await announceChange(ctx, user.id);
+  return user;
 }
 
 export async function holderContact(ctx: Context, user: UserRow): Promise<Contact> {
